@@ -1,0 +1,32 @@
+"""The dev entry point: prepares the database, then serves the API with fakes."""
+
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from dev.app import create_dev_app, create_dev_settings
+from dev.clock import AdjustableClock
+from dev.databases import create_database_if_missing, get_dev_database_url
+from dev.fakes import Fakes
+from vanward.migrate import upgrade_database
+
+
+def run_dev_server(
+    host: Annotated[str, typer.Option(envvar="API_HOST")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    public_url: Annotated[str | None, typer.Option(envvar="PUBLIC_URL")] = None,
+) -> None:
+    database_url = get_dev_database_url()
+    create_database_if_missing(database_url)
+    typer.echo("Applying migrations")
+    upgrade_database(database_url)
+
+    settings = create_dev_settings(database_url, public_url or f"http://localhost:{port}")
+    app = create_dev_app(settings, Fakes(AdjustableClock()))
+
+    typer.echo(f"API: {settings.public_url}")
+    uvicorn.run(app, host=host, port=port, log_level="warning")
+
+
+typer.run(run_dev_server)

@@ -1,0 +1,48 @@
+"""Routes for the developer panel and the end-to-end tests."""
+
+from datetime import datetime
+
+from dev.fake_messaging import SentMessage
+from dev.fakes import CurrentFakes
+from vanward.auth.dependencies import CurrentBusiness
+from vanward.businesses.locking import lock_business
+from vanward.businesses.models import Plan
+from vanward.schemas import ApiModel, Instant, ItemList
+from vanward.web.dependencies import DatabaseSession
+from vanward.web.routing import create_router
+
+router = create_router("dev")
+
+
+class ClockRequest(ApiModel):
+    now: Instant | None
+
+
+class ClockResponse(ApiModel):
+    now: datetime
+
+
+class PlanRequest(ApiModel):
+    plan: Plan
+
+
+@router.get("/dev/messages")
+def list_messages(fakes: CurrentFakes, to: str | None = None) -> ItemList[SentMessage]:
+    # An unencoded "+" in a query string arrives as a space.
+    return ItemList(items=fakes.message_log.list_messages(to and to.replace(" ", "+")))
+
+
+@router.get("/dev/clock")
+def get_clock(fakes: CurrentFakes) -> ClockResponse:
+    return ClockResponse(now=fakes.clock())
+
+
+@router.put("/dev/clock")
+def set_clock(body: ClockRequest, fakes: CurrentFakes) -> ClockResponse:
+    fakes.clock.set_time(body.now)
+    return ClockResponse(now=fakes.clock())
+
+
+@router.put("/dev/plan", status_code=204)
+def set_plan(body: PlanRequest, business: CurrentBusiness, session: DatabaseSession) -> None:
+    lock_business(session, business.id).plan = body.plan

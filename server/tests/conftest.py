@@ -1,0 +1,73 @@
+import pytest
+from fastapi.testclient import TestClient
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import text
+
+from dev.app import create_dev_app, create_dev_settings
+from dev.databases import create_temporary_database
+from dev.fakes import Fakes
+from tests.support.owner import create_owner
+from tests.support.stand_ins import FixedRoutePlanner, FrozenClock
+
+hypothesis_settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    database=None,
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
+)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database("test") as url:
+        yield url
+
+
+@pytest.fixture
+def clock():
+    return FrozenClock()
+
+
+@pytest.fixture
+def fakes(clock):
+    return Fakes(clock)
+
+
+@pytest.fixture
+def route_planner():
+    return FixedRoutePlanner()
+
+
+@pytest.fixture
+def settings(database_url):
+    return create_dev_settings(database_url, "http://testserver")
+
+
+@pytest.fixture
+def app(settings, fakes, route_planner):
+    """The dev app. Background tasks do not run: tests call them with `context`."""
+    app = create_dev_app(settings, fakes, route_planner)
+    yield app
+    with app.state.context.engine.begin() as connection:
+        connection.execute(text("DELETE FROM users; DELETE FROM sign_in_codes"))
+    app.state.context.engine.dispose()
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def api(app):
+    """An HTTP client without a token."""
+    return TestClient(app)
+
+
+@pytest.fixture
+def owner(app):
+    """The HTTP client of a pro business in New York that has finished setup."""
+    return create_owner(app)

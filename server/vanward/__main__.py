@@ -1,0 +1,3 @@
+from vanward.cli import cli
+
+cli(prog_name="vanward")

@@ -1,0 +1,50 @@
+from sqlalchemy import delete
+
+from vanward.auth.accounts import get_or_create_business
+from vanward.auth.codes import RESEND_DELAY, consume_code, issue_code
+from vanward.auth.dependencies import CurrentBusiness, SessionId
+from vanward.auth.models import User, UserSession
+from vanward.auth.schemas import (
+    CodeRequest,
+    CodeResponse,
+    SessionResponse,
+    VerifyRequest,
+    VerifyResponse,
+)
+from vanward.auth.sessions import create_session_token
+from vanward.web.dependencies import Context, DatabaseSession
+from vanward.web.routing import MessagingRoute, create_router
+
+code_router = create_router("auth", MessagingRoute)
+router = create_router("auth")
+
+
+@code_router.post("/auth/code")
+def request_code(body: CodeRequest, session: DatabaseSession, context: Context) -> CodeResponse:
+    destination = body.normalize_destination()
+    issue_code(session, context, destination, body.language)
+    return CodeResponse(destination=destination, resend_after_seconds=RESEND_DELAY.seconds)
+
+
+@router.post("/auth/verify")
+def verify_code(body: VerifyRequest, session: DatabaseSession, context: Context) -> VerifyResponse:
+    destination = body.normalize_destination()
+    consume_code(session, context, destination, body.code)
+    business = get_or_create_business(session, destination, body.language, context.clock())
+    return VerifyResponse(
+        token=create_session_token(session, context, business.owner_user_id),
+        user_id=business.owner_user_id,
+        business_id=business.id,
+        destination=destination,
+    )
+
+
+@router.get("/session")
+def get_session(business: CurrentBusiness, session: DatabaseSession) -> SessionResponse:
+    user = session.get_one(User, business.owner_user_id)
+    return SessionResponse(user_id=user.id, business_id=business.id, destination=user.destination)
+
+
+@router.delete("/session", status_code=204)
+def revoke_session(_: CurrentBusiness, session_id: SessionId, session: DatabaseSession) -> None:
+    session.execute(delete(UserSession).where(UserSession.id == session_id))

@@ -1,0 +1,101 @@
+from decimal import Decimal
+from enum import StrEnum
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import BigInteger, ForeignKey, Numeric
+from sqlalchemy.orm import Mapped, mapped_column
+
+from vanward.auth.models import User
+from vanward.database import Base, ValidatedJson, generate_id
+from vanward.geo.schemas import Address
+from vanward.i18n.translation import Language
+from vanward.money import TaxMode
+from vanward.scheduling.availability import DEFAULT_AVAILABILITY, Availability
+
+
+class SetupState(StrEnum):
+    """The last completed step of business setup."""
+
+    NEW = "new"
+    PROFILE = "profile"
+    LOCATION = "location"
+    COMPLETE = "complete"
+
+
+class Plan(StrEnum):
+    FREE = "free"
+    PRO = "pro"
+
+
+class PlanStatus(StrEnum):
+    ACTIVE = "active"
+    PAST_DUE = "past_due"
+    CANCELED = "canceled"
+
+
+class Business(Base):
+    __tablename__ = "businesses"
+
+    id: Mapped[str] = mapped_column(primary_key=True, default=generate_id)
+    owner_user_id: Mapped[str] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), unique=True)
+    # Incremented by lock_business(), once for each transaction that changes the business's data.
+    revision: Mapped[int] = mapped_column(BigInteger, default=0)
+
+    name: Mapped[str] = mapped_column(default="")
+    owner_name: Mapped[str] = mapped_column(default="")
+    logo_id: Mapped[str | None]
+    setup_state: Mapped[SetupState] = mapped_column(default=SetupState.NEW)
+    base_address: Mapped[Address | None] = mapped_column(ValidatedJson(Address))
+    country: Mapped[str | None]
+    timezone: Mapped[str] = mapped_column(default="UTC")
+    language: Mapped[Language]
+
+    slug: Mapped[str | None]
+    booking_enabled: Mapped[bool] = mapped_column(default=True)
+    availability: Mapped[Availability] = mapped_column(
+        ValidatedJson(Availability), default=DEFAULT_AVAILABILITY
+    )
+    # The multiplier of routed drive times, learned from the owner's own drives.
+    travel_factor: Mapped[float] = mapped_column(default=1.0)
+
+    plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
+    plan_status: Mapped[PlanStatus] = mapped_column(default=PlanStatus.ACTIVE)
+
+    currency: Mapped[str] = mapped_column(default="USD")
+    is_currency_locked: Mapped[bool] = mapped_column(default=False)
+    tax_rate_percent: Mapped[Decimal] = mapped_column(Numeric(7, 4), default=Decimal(0))
+    tax_mode: Mapped[TaxMode] = mapped_column(default=TaxMode.ADDED)
+    receipt_footer: Mapped[str] = mapped_column(default="")
+    payout_account_id: Mapped[str | None]
+    payouts_enabled: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def is_pro(self) -> bool:
+        return self.plan is Plan.PRO and self.plan_status is not PlanStatus.CANCELED
+
+    @property
+    def zone(self) -> ZoneInfo:
+        return ZoneInfo(self.timezone)
+
+
+class BookingSlug(Base):
+    """A link name that a business uses or has used. A former name redirects to the current one."""
+
+    __tablename__ = "booking_slugs"
+
+    slug: Mapped[str] = mapped_column(primary_key=True)
+    business_id: Mapped[str] = mapped_column(
+        ForeignKey(Business.id, ondelete="CASCADE"), index=True
+    )
+
+
+class Logo(Base):
+    """A re-encoded PNG. Each upload has a new id, so its URL can be cached indefinitely."""
+
+    __tablename__ = "logos"
+
+    id: Mapped[str] = mapped_column(primary_key=True, default=generate_id)
+    business_id: Mapped[str] = mapped_column(
+        ForeignKey(Business.id, ondelete="CASCADE"), index=True
+    )
+    content: Mapped[bytes]

@@ -1,0 +1,49 @@
+"""Edits of the business profile, and the progress of setup."""
+
+from sqlalchemy.orm import Session
+
+from vanward.billing.limits import require_pro_plan
+from vanward.businesses.locking import lock_business
+from vanward.businesses.models import Business, SetupState
+from vanward.businesses.schemas import BusinessPatch
+from vanward.businesses.slugs import assign_default_slug, change_slug
+from vanward.context import AppContext
+from vanward.errors import ConflictError, ErrorCode
+
+
+def update_business(
+    session: Session, context: AppContext, business: Business, patch: BusinessPatch
+) -> None:
+    changes = patch.get_changes()
+    lock_business(session, business.id)
+
+    if patch.booking_enabled or "slug" in changes:
+        require_pro_plan(business, feature="booking")
+    if patch.receipt_footer:
+        require_pro_plan(business, feature="branding")
+    if business.is_currency_locked and patch.currency not in (None, business.currency):
+        raise ConflictError(ErrorCode.CURRENCY_LOCKED, "currency is locked by the first payment")
+
+    if "slug" in changes:
+        change_slug(session, business, changes.pop("slug"))
+    for name, value in changes.items():
+        setattr(business, name, value)
+    advance_setup(business)
+
+
+def advance_setup(business: Business) -> None:
+    if business.setup_state is SetupState.NEW and business.name and business.owner_name:
+        business.setup_state = SetupState.PROFILE
+    if business.setup_state is SetupState.PROFILE and business.base_address:
+        business.setup_state = SetupState.LOCATION
+
+
+def complete_setup(session: Session, business: Business) -> None:
+    lock_business(session, business.id)
+    if business.setup_state in (SetupState.NEW, SetupState.PROFILE):
+        raise ConflictError(
+            ErrorCode.SETUP_INCOMPLETE, "name, ownerName and baseAddress must be set first"
+        )
+    if business.slug is None:
+        assign_default_slug(session, business)
+    business.setup_state = SetupState.COMPLETE

@@ -1,0 +1,45 @@
+"""The operator's command line."""
+
+import json
+from pathlib import Path
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from vanward.app import create_api
+from vanward.migrate import upgrade_database
+from vanward.settings import DatabaseSettings, Settings, load_settings
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.command("serve")
+def run_server(
+    host: str = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    workers: int = 1,
+) -> None:
+    """Start the production server."""
+    settings = load_settings(Settings)
+    uvicorn.run(
+        "vanward.production:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        forwarded_allow_ips=settings.trusted_proxies,
+        access_log=False,
+    )
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Apply pending migrations to DATABASE_URL."""
+    upgrade_database(load_settings(DatabaseSettings).database_url)
+
+
+@cli.command("export-openapi")
+def export_openapi(output_path: Path) -> None:
+    """Write the OpenAPI document to OUTPUT_PATH."""
+    output_path.write_text(json.dumps(create_api().openapi(), indent=2) + "\n")

@@ -1,0 +1,77 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Session
+
+from vanward.businesses.locking import lock_business
+from vanward.businesses.models import Business
+from vanward.businesses.tenancy import allocate_id, get_owned, select_owned
+from vanward.clients.models import Client
+from vanward.clients.schemas import ClientCreate, ClientPatch
+from vanward.contacts import normalize_email, normalize_phone
+from vanward.errors import ConflictError, ErrorCode
+from vanward.jobs.models import Job
+from vanward.payments.models import Payment
+
+
+def create_client(
+    session: Session, business: Business, body: ClientCreate, now: datetime
+) -> Client:
+    lock_business(session, business.id)
+    client = Client(
+        business_id=business.id,
+        id=allocate_id(session, Client, business, body.id),
+        name=body.name,
+        phone_e164=normalize_phone(body.phone_e164, business.country) if body.phone_e164 else None,
+        email=normalize_email(body.email) if body.email else None,
+        address=body.address,
+        notes=body.notes,
+        created_at=now,
+    )
+    session.add(client)
+    return client
+
+
+def update_client(
+    session: Session, business: Business, client_id: str, patch: ClientPatch
+) -> Client:
+    changes = patch.get_changes()
+    if "phone_e164" in changes:
+        phone = patch.phone_e164
+        changes["phone_e164"] = normalize_phone(phone, business.country) if phone else None
+    if "email" in changes:
+        changes["email"] = normalize_email(patch.email) if patch.email else None
+
+    lock_business(session, business.id)
+    client = get_owned(session, Client, business, client_id)
+    if patch.name and patch.name != client.name:
+        for job in list_client_jobs(session, business, client):
+            if job.contact is None:
+                job.client_name = patch.name
+    for name, value in changes.items():
+        setattr(client, name, value)
+    return client
+
+
+def delete_client(session: Session, business: Business, client_id: str, is_confirmed: bool) -> None:
+    """Delete the client. Their jobs and payments remain, with a snapshot of the name."""
+    lock_business(session, business.id)
+    client = get_owned(session, Client, business, client_id)
+    jobs = list_client_jobs(session, business, client)
+    if jobs and not is_confirmed:
+        raise ConflictError(
+            ErrorCode.CLIENT_HAS_JOBS,
+            f"client has {len(jobs)} jobs; deleting requires confirm=true",
+            job_count=len(jobs),
+        )
+
+    for job in jobs:
+        job.client_id = None
+    payment_query = select_owned(Payment, business).where(Payment.client_id == client.id)
+    for payment in session.scalars(payment_query):
+        payment.client_id = None
+    session.flush()
+    session.delete(client)
+
+
+def list_client_jobs(session: Session, business: Business, client: Client) -> list[Job]:
+    return list(session.scalars(select_owned(Job, business).where(Job.client_id == client.id)))

@@ -1,0 +1,108 @@
+"""Typed refusals. The app and the public pages show their own text for each code."""
+
+from enum import StrEnum
+
+from vanward.schemas import ApiModel
+
+ErrorParam = str | int | bool | None
+
+
+class ErrorCode(StrEnum):
+    # Any route
+    IDEMPOTENCY_KEY_REUSED = "idempotency_key_reused"
+    INVALID_REQUEST = "invalid_request"
+    NOT_FOUND = "not_found"
+    RATE_LIMITED = "rate_limited"
+    SERVICE_UNAVAILABLE = "service_unavailable"
+    UNAUTHORIZED = "unauthorized"
+
+    # Sign-in and contact details
+    CODE_ATTEMPTS_EXCEEDED = "code_attempts_exceeded"
+    CODE_DELIVERY_FAILED = "code_delivery_failed"
+    CODE_EXPIRED = "code_expired"
+    CODE_INCORRECT = "code_incorrect"
+    CODE_RESEND_TOO_SOON = "code_resend_too_soon"
+    INVALID_EMAIL = "invalid_email"
+    INVALID_PHONE = "invalid_phone"
+    PHONE_AREA_CODE_MISSING = "phone_area_code_missing"
+    SMS_UNAVAILABLE = "sms_unavailable"
+
+    # Business
+    CURRENCY_LOCKED = "currency_locked"
+    INVALID_IMAGE = "invalid_image"
+    SETUP_INCOMPLETE = "setup_incomplete"
+    SLUG_INVALID = "slug_invalid"
+    SLUG_RESERVED = "slug_reserved"
+    SLUG_TAKEN = "slug_taken"
+
+    # Plans
+    PLAN_LIMIT_REACHED = "plan_limit_reached"
+    PRO_PLAN_REQUIRED = "pro_plan_required"
+
+    # Addresses
+    ADDRESS_NOT_FOUND = "address_not_found"
+
+    # Clients and services
+    CLIENT_HAS_JOBS = "client_has_jobs"
+    CLIENT_NOT_FOUND = "client_not_found"
+    SERVICE_NOT_FOUND = "service_not_found"
+
+    # Jobs
+    ADD_ON_NOT_FOUND = "add_on_not_found"
+    ALREADY_EXISTS = "already_exists"
+    END_BEFORE_START = "end_before_start"
+    JOB_CONFLICT = "job_conflict"
+    JOB_HAS_PAYMENTS = "job_has_payments"
+    JOB_NOT_FOUND = "job_not_found"
+
+    # Booking
+    SLOT_UNAVAILABLE = "slot_unavailable"
+
+    # Payments
+    PAYOUTS_NOT_ENABLED = "payouts_not_enabled"
+
+
+class ErrorResponse(ApiModel):
+    code: ErrorCode
+    message: str
+    params: dict[str, ErrorParam]
+
+
+class ApiError(Exception):
+    """A refusal. `params` are returned with camelCase keys; subclasses set the HTTP status."""
+
+    status_code: int
+
+    def __init__(self, code: ErrorCode, message: str, **params: ErrorParam) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.params = params
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+
+
+class ConflictError(ApiError):
+    """The request is well formed, but the current state does not allow it."""
+
+    status_code = 409
+
+
+class InvalidInputError(ApiError):
+    status_code = 422
+
+
+class RateLimitedError(ApiError):
+    status_code = 429
+
+
+class UnavailableError(ApiError):
+    """A temporary failure. The same request may succeed later."""
+
+    status_code = 503

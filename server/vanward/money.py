@@ -1,0 +1,33 @@
+"""Amounts are integers in the currency's minor unit."""
+
+from decimal import ROUND_HALF_UP, Decimal
+from enum import StrEnum
+
+from babel import Locale
+from babel.numbers import format_currency, get_currency_precision, is_currency
+
+SUPPORTED_DECIMAL_COUNTS = (0, 2)
+
+
+class TaxMode(StrEnum):
+    ADDED = "added"
+    INCLUDED = "included"
+
+
+def is_supported_currency(currency: str) -> bool:
+    return is_currency(currency) and get_currency_precision(currency) in SUPPORTED_DECIMAL_COUNTS
+
+
+def round_half_up(value: Decimal) -> int:
+    return int(value.to_integral_value(ROUND_HALF_UP))
+
+
+def calculate_tax(price_cents: int, rate_percent: Decimal, mode: TaxMode) -> int:
+    """Return the tax that is added to, or included in, `price_cents`."""
+    divisor = 100 if mode is TaxMode.ADDED else 100 + rate_percent
+    return round_half_up(price_cents * rate_percent / divisor)
+
+
+def format_money(amount_cents: int, currency: str, locale: Locale) -> str:
+    amount = Decimal(amount_cents).scaleb(-get_currency_precision(currency))
+    return format_currency(amount, currency, locale=locale)

@@ -1,0 +1,16 @@
+import vanward.auth.router
+import vanward.businesses.router
+import vanward.catalog.router
+import vanward.clients.router
+import vanward.sync.router
+import vanward.web.health
+
+ROUTERS = [
+    vanward.auth.router.code_router,
+    vanward.auth.router.router,
+    vanward.businesses.router.router,
+    vanward.catalog.router.router,
+    vanward.clients.router.router,
+    vanward.sync.router.router,
+    vanward.web.health.router,
+]

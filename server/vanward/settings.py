@@ -1,0 +1,63 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+import re
+from collections.abc import Callable
+from typing import Annotated, Any, TypeVar
+
+from pydantic import AfterValidator, Field, ImportString, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+PLACEHOLDER_PATTERN = re.compile(r"change|example|placeholder|secret|password|develop", re.I)
+
+# "package.module:factory", where the factory takes no argument and returns the adapter.
+AdapterFactory = ImportString[Callable[[], Any]]
+
+
+def validate_secret_key(secret_key: SecretStr) -> SecretStr:
+    value = secret_key.get_secret_value()
+    if (
+        len(value) < MIN_SECRET_LENGTH
+        or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS
+        or PLACEHOLDER_PATTERN.search(value)
+    ):
+        raise ValueError(
+            f"must be a random value of at least {MIN_SECRET_LENGTH} characters, "
+            "such as the output of `openssl rand -hex 32`"
+        )
+    return secret_key
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
+    database_pool_size: int = Field(default=8, ge=1)
+
+
+class Settings(DatabaseSettings):
+    secret_key: Annotated[SecretStr, AfterValidator(validate_secret_key)]
+    # The origin of every link that is sent to clients.
+    public_url: Annotated[
+        str, Field(pattern=r"^https?://[^/]+/?$"), AfterValidator(lambda url: url.rstrip("/"))
+    ]
+    # Comma-separated addresses or networks whose X-Forwarded-For header is trusted.
+    trusted_proxies: str = ""
+
+    smtp_url: str = Field(pattern=r"^smtps?://")
+    mail_from: str
+
+    push_gateway: AdapterFactory | None = None
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with one line for each invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(lines)) from None

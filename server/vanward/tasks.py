@@ -1,0 +1,35 @@
+"""The schedule of background tasks. Every worker runs all of them, so each must be idempotent."""
+
+import logging
+from collections.abc import Callable
+from datetime import UTC, timedelta
+from functools import partial
+
+from apscheduler.executors.pool import ThreadPoolExecutor
+from apscheduler.schedulers.background import BackgroundScheduler
+
+from vanward.auth.cleanup import delete_expired_credentials
+from vanward.context import AppContext
+from vanward.messaging.delivery import deliver_due_messages
+from vanward.messaging.models import Channel
+
+Task = Callable[[AppContext], None]
+
+TASK_INTERVALS: dict[Task, timedelta] = {
+    # One task for each channel, so that a stalled gateway delays no other.
+    **{partial(deliver_due_messages, channel=channel): timedelta(seconds=1) for channel in Channel},
+    delete_expired_credentials: timedelta(minutes=10),
+}
+
+
+def create_scheduler(context: AppContext) -> BackgroundScheduler:
+    # A run that outlasts its interval is expected; APScheduler would warn about each one.
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)
+    scheduler = BackgroundScheduler(
+        timezone=UTC,
+        executors={"default": ThreadPoolExecutor(len(TASK_INTERVALS))},
+        job_defaults={"coalesce": True, "misfire_grace_time": None},
+    )
+    for task, interval in TASK_INTERVALS.items():
+        scheduler.add_job(task, "interval", args=[context], seconds=interval.total_seconds())
+    return scheduler
