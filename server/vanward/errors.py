@@ -45,6 +45,15 @@ class ErrorCode(StrEnum):
     # Clients and services
     CLIENT_HAS_JOBS = "client_has_jobs"
     CLIENT_NOT_FOUND = "client_not_found"
+    DUPLICATE_CLIENT = "duplicate_client"
+    IMPORT_FILE_EMPTY = "import_file_empty"
+    IMPORT_FILE_IS_VCARD = "import_file_is_vcard"
+    IMPORT_FILE_IS_WORKBOOK = "import_file_is_workbook"
+    IMPORT_FILE_MALFORMED = "import_file_malformed"
+    IMPORT_FILE_NOT_CSV = "import_file_not_csv"
+    IMPORT_FILE_TOO_LARGE = "import_file_too_large"
+    IMPORT_NAME_COLUMN_MISSING = "import_name_column_missing"
+    IMPORT_TOO_MANY_ROWS = "import_too_many_rows"
     SERVICE_NOT_FOUND = "service_not_found"
 
     # Jobs

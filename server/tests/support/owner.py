@@ -53,7 +53,8 @@ class OwnerClient(TestClient):
 
     def create_client(self, **fields):
         defaults = {"name": "Priya Nair", "phoneE164": "+12125550142", "address": build_address(1)}
-        return read_json(self.post("/clients", json=defaults | fields))
+        body = defaults | {"allowDuplicate": True} | fields
+        return read_json(self.post("/clients", json=body))
 
     def build_job(self, time="10:00", day=MONDAY, **fields):
         """Return a JobCreate body, creating a client and a service unless their ids are given."""

@@ -16,13 +16,19 @@ from vanward.payments.models import Payment
 def create_client(
     session: Session, business: Business, body: ClientCreate, now: datetime
 ) -> Client:
+    phone = normalize_phone(body.phone_e164, business.country) if body.phone_e164 else None
+    email = normalize_email(body.email) if body.email else None
+
     lock_business(session, business.id)
+    client_id = allocate_id(session, Client, business, body.id)
+    if not body.allow_duplicate:
+        require_unused_contact(session, business, phone, email)
     client = Client(
         business_id=business.id,
-        id=allocate_id(session, Client, business, body.id),
+        id=client_id,
         name=body.name,
-        phone_e164=normalize_phone(body.phone_e164, business.country) if body.phone_e164 else None,
-        email=normalize_email(body.email) if body.email else None,
+        phone_e164=phone,
+        email=email,
         address=body.address,
         notes=body.notes,
         created_at=now,
@@ -35,6 +41,7 @@ def update_client(
     session: Session, business: Business, client_id: str, patch: ClientPatch
 ) -> Client:
     changes = patch.get_changes()
+    changes.pop("allow_duplicate", None)
     if "phone_e164" in changes:
         phone = patch.phone_e164
         changes["phone_e164"] = normalize_phone(phone, business.country) if phone else None
@@ -43,6 +50,13 @@ def update_client(
 
     lock_business(session, business.id)
     client = get_owned(session, Client, business, client_id)
+    if not patch.allow_duplicate:
+        new_values = {
+            name: value for name, value in changes.items() if value != getattr(client, name)
+        }
+        require_unused_contact(
+            session, business, new_values.get("phone_e164"), new_values.get("email")
+        )
     if patch.name and patch.name != client.name:
         for job in list_client_jobs(session, business, client):
             if job.contact is None:
@@ -71,6 +85,31 @@ def delete_client(session: Session, business: Business, client_id: str, is_confi
         payment.client_id = None
     session.flush()
     session.delete(client)
+
+
+def find_client_by_contact(
+    session: Session, business: Business, phone: str | None, email: str | None
+) -> Client | None:
+    """Return the oldest client with the normalised `phone`, or else with the normalised `email`."""
+    query = select_owned(Client, business).order_by(Client.created_at, Client.id).limit(1)
+    for column, value in ((Client.phone_e164, phone), (Client.email, email)):
+        if value and (client := session.scalar(query.where(column == value))):
+            return client
+    return None
+
+
+def require_unused_contact(
+    session: Session, business: Business, phone: str | None, email: str | None
+) -> None:
+    if client := find_client_by_contact(session, business, phone, email):
+        field = "phoneE164" if phone and client.phone_e164 == phone else "email"
+        raise ConflictError(
+            ErrorCode.DUPLICATE_CLIENT,
+            f"Client id={client.id} has the same {field}; saving requires allowDuplicate=true",
+            field=field,
+            client_id=client.id,
+            client_name=client.name,
+        )
 
 
 def list_client_jobs(session: Session, business: Business, client: Client) -> list[Job]:

@@ -12,6 +12,8 @@ class ClientCreate(ApiModel):
     email: ShortText | None = None
     address: Address | None = None
     notes: LongText = ""
+    # Saves a phone or e-mail address that another client has, as members of a household do.
+    allow_duplicate: bool = False
 
 
 class ClientPatch(PatchModel):
@@ -20,6 +22,7 @@ class ClientPatch(PatchModel):
     email: ShortText | None = None
     address: Address | None = None
     notes: LongText = declare_omittable()
+    allow_duplicate: bool = False
 
 
 class ClientResponse(ApiModel):
