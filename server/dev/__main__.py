@@ -9,6 +9,7 @@ from dev.app import create_dev_app, create_dev_settings
 from dev.clock import AdjustableClock
 from dev.databases import create_database_if_missing, get_dev_database_url
 from dev.fakes import Fakes
+from dev.regions import import_bundled_region_if_missing
 from vanward.migrate import upgrade_database
 
 
@@ -24,6 +25,7 @@ def run_dev_server(
 
     settings = create_dev_settings(database_url, public_url or f"http://localhost:{port}")
     app = create_dev_app(settings, Fakes(AdjustableClock()))
+    import_bundled_region_if_missing(app.state.context.session_factory)
 
     typer.echo(f"API: {settings.public_url}")
     uvicorn.run(app, host=host, port=port, log_level="warning")

@@ -8,6 +8,7 @@ from dev.app import create_dev_app, create_dev_settings
 from dev.databases import create_temporary_database
 from dev.fakes import Fakes
 from tests.support.owner import create_owner
+from tests.support.region_fixtures import import_extract, neubrandenburg  # noqa: F401
 from tests.support.stand_ins import FixedRoutePlanner, FrozenClock
 
 hypothesis_settings.register_profile(

@@ -9,6 +9,7 @@ from vanward.clock import Clock
 from vanward.context import AppContext, Gateways
 from vanward.database import create_database_engine, create_session_factory
 from vanward.geo.travel import RoutePlanner, StraightLinePlanner
+from vanward.regions.registry import RegionRegistry
 from vanward.routers import ROUTERS
 from vanward.settings import Settings
 from vanward.sync.live import RevisionBroadcaster
@@ -61,6 +62,8 @@ def create_app(
     engine = create_database_engine(
         settings.database_url, sum(limits.values()), BACKGROUND_CONNECTION_COUNT
     )
+    session_factory = create_session_factory(engine)
+    regions = RegionRegistry(session_factory)
     app = create_api()
     app.state.semaphores = {group: asyncio.Semaphore(limit) for group, limit in limits.items()}
     app.state.broadcaster = RevisionBroadcaster()
@@ -69,7 +72,8 @@ def create_app(
         gateways=gateways,
         clock=clock,
         engine=engine,
-        session_factory=create_session_factory(engine),
+        session_factory=session_factory,
+        regions=regions,
         route_planner=route_planner or StraightLinePlanner(),
     )
     return app

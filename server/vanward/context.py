@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from vanward.clock import Clock
 from vanward.geo.travel import RoutePlanner
 from vanward.messaging.gateways import MailGateway, PushGateway, SmsGateway
+from vanward.regions.registry import RegionRegistry
 from vanward.settings import Settings
 
 
@@ -27,4 +28,5 @@ class AppContext:
     clock: Clock
     engine: Engine
     session_factory: sessionmaker[Session]
+    regions: RegionRegistry
     route_planner: RoutePlanner

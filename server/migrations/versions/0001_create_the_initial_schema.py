@@ -10,6 +10,25 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
+        "regions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("min_lat", sa.Double(), nullable=False),
+        sa.Column("min_lng", sa.Double(), nullable=False),
+        sa.Column("max_lat", sa.Double(), nullable=False),
+        sa.Column("max_lng", sa.Double(), nullable=False),
+        sa.Column(
+            "imported_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_regions")),
+        sa.UniqueConstraint("name", name=op.f("uq_regions_name")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("destination", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -510,3 +529,4 @@ def downgrade() -> None:
     op.drop_table("businesses")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("regions")

@@ -15,6 +15,8 @@ def update_business(
     session: Session, context: AppContext, business: Business, patch: BusinessPatch
 ) -> None:
     changes = patch.get_changes()
+    if patch.base_address and (region := context.regions.find_region(patch.base_address.point)):
+        changes["country"] = region.country
     lock_business(session, business.id)
 
     if patch.booking_enabled or "slug" in changes:

@@ -1,0 +1,2 @@
+class RegionImportError(Exception):
+    """The import was refused. The message tells the operator why."""

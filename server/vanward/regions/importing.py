@@ -1,0 +1,92 @@
+"""Builds a region from an OpenStreetMap extract."""
+
+import time
+from collections.abc import Callable
+from pathlib import Path
+from typing import NamedTuple
+from zoneinfo import available_timezones
+
+import phonenumbers
+from psycopg.errors import LockNotAvailable
+from sqlalchemy import delete
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
+
+from vanward.regions.errors import RegionImportError
+from vanward.regions.extracts import read_extract_bounds
+from vanward.regions.models import Region
+
+
+class ImportStep(NamedTuple):
+    label: str
+    # Reads the extract and adds rows that reference the region. It does not commit.
+    run: Callable[[Session, Region, Path], object]
+
+
+IMPORT_STEPS: list[ImportStep] = [
+]
+
+
+class RegionOptions(NamedTuple):
+    name: str
+    country: str
+    timezone: str
+
+
+def import_region(
+    session: Session,
+    extract_path: Path,
+    options: RegionOptions,
+    report_progress: Callable[[str], object] = lambda message: None,
+) -> Region:
+    """Add a region, replacing any of the same name. Readers see the old one until the commit."""
+    options = validate_options(options)
+    started_at = time.monotonic()
+    report_progress(f"Checking {extract_path.name}")
+    bounds = read_extract_bounds(extract_path)
+    region = Region(
+        **options._asdict(),
+        min_lat=bounds.bottom_left.lat,
+        min_lng=bounds.bottom_left.lon,
+        max_lat=bounds.top_right.lat,
+        max_lng=bounds.top_right.lon,
+    )
+    replace_region(session, region)
+    for step_number, step in enumerate(IMPORT_STEPS, start=1):
+        report_progress(f"[{step_number}/{len(IMPORT_STEPS)}] {step.label}")
+        step.run(session, region, extract_path)
+    session.flush()
+    report_progress(f"Built {region.name} in {time.monotonic() - started_at:.0f} s")
+    return region
+
+
+def validate_options(options: RegionOptions) -> RegionOptions:
+    name, country = options.name.strip(), options.country.strip().upper()
+    if not name:
+        raise RegionImportError("--name must not be empty.")
+    if country not in phonenumbers.SUPPORTED_REGIONS:
+        raise RegionImportError(
+            f"--country {options.country!r} is not an ISO 3166-1 alpha-2 code, such as US or GB."
+        )
+    if options.timezone not in available_timezones():
+        raise RegionImportError(
+            f"--timezone {options.timezone!r} is not an IANA time zone, such as America/Chicago."
+        )
+    return RegionOptions(name, country, options.timezone)
+
+
+def replace_region(session: Session, region: Region) -> None:
+    try:
+        delete_region(session, region.name)
+        session.add(region)
+        session.flush()
+    except OperationalError as error:
+        if isinstance(error.orig, LockNotAvailable):
+            raise RegionImportError(f"Another import of {region.name!r} is running.") from error
+        raise
+
+
+def delete_region(session: Session, name: str) -> bool:
+    """Delete the region and its derived data. Return whether it existed."""
+    statement = delete(Region).where(Region.name == name).returning(Region.id)
+    return session.scalar(statement) is not None
