@@ -3,7 +3,7 @@
 from pathlib import Path
 
 import osmium
-from osmium.osm import Box, Node
+from osmium.osm import Box, Location, Node
 
 from vanward.regions.errors import RegionImportError
 
@@ -22,7 +22,7 @@ def read_extract_bounds(extract_path: Path) -> Box:
 
 
 def calculate_node_bounds(extract_path: Path) -> Box:
-    bounds = Box()
+    bounds = Box(Location(), Location())
     for node in osmium.FileProcessor(extract_path, osmium.osm.NODE):
         assert isinstance(node, Node)
         bounds.extend(node.location)
