@@ -1,0 +1,4 @@
+export * from './createThemedStyles';
+export * from './themes';
+export * from './tokens';
+export * from './useThemeTokens';

@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+import { lightTheme, type Theme } from './themes';
+
+export const ThemeContext = createContext<Theme>(lightTheme);
+
+export const useThemeTokens = (): Theme => useContext(ThemeContext);
