@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.concurrency import run_in_threadpool
+from fastapi.middleware.gzip import GZipMiddleware
 
 from vanward.clock import Clock
 from vanward.context import AppContext, Gateways
@@ -16,9 +17,12 @@ from vanward.sync.live import RevisionBroadcaster
 from vanward.tasks import create_scheduler
 from vanward.web.error_handlers import register_error_handlers
 from vanward.web.routing import get_concurrency_limits
+from vanward.web.static_files import STATIC_MOUNT_PATH, VersionedStaticFiles
 
 # Connections beyond those of requests, for background tasks and for loading regions.
 BACKGROUND_CONNECTION_COUNT = 8
+# Higher levels save few bytes and delay large responses.
+GZIP_LEVEL = 4
 
 API_DESCRIPTION = (
     "Authenticated writes accept an `Idempotency-Key` header: "
@@ -52,6 +56,8 @@ def create_api() -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount(STATIC_MOUNT_PATH, VersionedStaticFiles())
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     return app
 
 

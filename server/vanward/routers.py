@@ -4,6 +4,7 @@ import vanward.catalog.router
 import vanward.clients.router
 import vanward.sync.router
 import vanward.web.health
+import vanward.web.logo_thumbnails
 
 ROUTERS = [
     vanward.auth.router.code_router,
@@ -13,4 +14,5 @@ ROUTERS = [
     vanward.clients.router.router,
     vanward.sync.router.router,
     vanward.web.health.router,
+    vanward.web.logo_thumbnails.router,
 ]

@@ -1,4 +1,4 @@
-"""Turns every expected exception into an ErrorResponse."""
+"""Turns every expected exception into an ErrorResponse, or into an error page for a browser."""
 
 import logging
 
@@ -11,13 +11,16 @@ from starlette.exceptions import HTTPException
 
 from vanward.errors import ApiError, ErrorCode, ErrorParam, ErrorResponse
 from vanward.sync.idempotency import AlreadyProcessedError
+from vanward.web.pages import is_page_request, render_error_page
 
 logger = logging.getLogger(__name__)
 
 
 def build_error_response(
-    status_code: int, code: ErrorCode, message: str, **params: ErrorParam
+    request: Request, status_code: int, code: ErrorCode, message: str, **params: ErrorParam
 ) -> Response:
+    if is_page_request(request):
+        return render_error_page(request, status_code)
     body = ErrorResponse(
         code=code, message=message, params={to_camel(name): params[name] for name in params}
     )
@@ -27,19 +30,21 @@ def build_error_response(
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_refusal(request: Request, error: ApiError) -> Response:
-        return build_error_response(error.status_code, error.code, error.message, **error.params)
+        return build_error_response(
+            request, error.status_code, error.code, error.message, **error.params
+        )
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:
         first_error = error.errors()[0]
         field = ".".join(str(part) for part in first_error["loc"][1:])
         message = f"{field or 'body'}: {first_error['msg']}"
-        return build_error_response(422, ErrorCode.INVALID_REQUEST, message, field=field)
+        return build_error_response(request, 422, ErrorCode.INVALID_REQUEST, message, field=field)
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> Response:
         code = ErrorCode.NOT_FOUND if error.status_code == 404 else ErrorCode.INVALID_REQUEST
-        response = build_error_response(error.status_code, code, error.detail)
+        response = build_error_response(request, error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response
 
@@ -47,7 +52,7 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_failure(request: Request, error: OperationalError) -> Response:
         logger.warning("Database operation failed: %s", type(error.orig).__name__)
         message = "the database is unreachable, or a lock timed out"
-        return build_error_response(503, ErrorCode.SERVICE_UNAVAILABLE, message)
+        return build_error_response(request, 503, ErrorCode.SERVICE_UNAVAILABLE, message)
 
     @app.exception_handler(AlreadyProcessedError)
     async def replay_response(request: Request, error: AlreadyProcessedError) -> Response:
