@@ -1,4 +1,5 @@
 import hashlib
+from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -8,12 +9,13 @@ import dev.router
 from dev.fakes import Fakes
 from vanward.app import create_app
 from vanward.geo.travel import RoutePlanner
-from vanward.settings import Settings
+from vanward.settings import RateLimitSettings, Settings
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
 def create_dev_settings(database_url: str, public_url: str) -> Settings:
+    lifted_limits: dict[str, Any] = dict.fromkeys(RateLimitSettings.model_fields, 0)
     return Settings(
         database_url=database_url,
         public_url=public_url,
@@ -21,6 +23,8 @@ def create_dev_settings(database_url: str, public_url: str) -> Settings:
         secret_key=SecretStr(hashlib.sha256(database_url.encode()).hexdigest()),
         smtp_url="smtp://localhost",
         mail_from="Vanward <hello@vanward.example>",
+        sms_reply_token=SecretStr("dev"),
+        **lifted_limits,
     )
 
 

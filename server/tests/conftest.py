@@ -54,6 +54,7 @@ def app(settings, fakes, route_planner):
     yield app
     with app.state.context.engine.begin() as connection:
         connection.execute(text("DELETE FROM users; DELETE FROM sign_in_codes"))
+        connection.execute(text("DELETE FROM rate_limit_counters; DELETE FROM sms_opt_outs"))
     app.state.context.engine.dispose()
 
 

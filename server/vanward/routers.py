@@ -2,6 +2,7 @@ import vanward.auth.router
 import vanward.businesses.router
 import vanward.catalog.router
 import vanward.clients.router
+import vanward.messaging.router
 import vanward.sync.router
 import vanward.web.health
 import vanward.web.logo_thumbnails
@@ -12,6 +13,7 @@ ROUTERS = [
     vanward.businesses.router.router,
     vanward.catalog.router.router,
     vanward.clients.router.router,
+    vanward.messaging.router.router,
     vanward.sync.router.router,
     vanward.web.health.router,
     vanward.web.logo_thumbnails.router,

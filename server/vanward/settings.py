@@ -4,7 +4,7 @@ import re
 from collections.abc import Callable
 from typing import Annotated, Any, TypeVar
 
-from pydantic import AfterValidator, Field, ImportString, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, ImportString, NonNegativeInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -36,7 +36,22 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: int = Field(default=8, ge=1)
 
 
-class Settings(DatabaseSettings):
+class RateLimitSettings(BaseSettings):
+    """0 lifts a limit. A caller is an IP address; a destination is a phone or an e-mail address."""
+
+    hourly_codes_per_caller: NonNegativeInt = 30
+    hourly_codes_per_destination: NonNegativeInt = 6
+    daily_bookings_per_caller: NonNegativeInt = 6
+    daily_bookings_per_destination: NonNegativeInt = 4
+    daily_bookings_per_business: NonNegativeInt = 40
+    daily_changes_per_booking: NonNegativeInt = 5
+    hourly_lookups_per_caller: NonNegativeInt = 600
+    hourly_lookups_per_business: NonNegativeInt = 10_000
+    daily_texts_per_business: NonNegativeInt = 300
+    daily_texts_per_destination: NonNegativeInt = 20
+
+
+class Settings(DatabaseSettings, RateLimitSettings):
     secret_key: Annotated[SecretStr, AfterValidator(validate_secret_key)]
     # The origin of every link that is sent to clients.
     public_url: Annotated[
@@ -47,6 +62,14 @@ class Settings(DatabaseSettings):
 
     smtp_url: str = Field(pattern=r"^smtps?://")
     mail_from: str
+
+    # The sendsms URL of Kannel's smsbox. Without it, SMS is unavailable.
+    kannel_url: str | None = Field(default=None, pattern=r"^https?://")
+    kannel_username: str = ""
+    kannel_password: SecretStr = SecretStr("")
+    sms_sender: str = ""
+    # Authenticates the gateway when it forwards a reply, such as STOP.
+    sms_reply_token: SecretStr | None = None
 
     push_gateway: AdapterFactory | None = None
 

@@ -12,12 +12,16 @@ from vanward.auth.cleanup import delete_expired_credentials
 from vanward.context import AppContext
 from vanward.messaging.delivery import deliver_due_messages
 from vanward.messaging.models import Channel
+from vanward.messaging.reminders import queue_due_reminders
+from vanward.rate_limits.counters import delete_expired_counters
 
 Task = Callable[[AppContext], None]
 
 TASK_INTERVALS: dict[Task, timedelta] = {
     # One task for each channel, so that a stalled gateway delays no other.
     **{partial(deliver_due_messages, channel=channel): timedelta(seconds=1) for channel in Channel},
+    queue_due_reminders: timedelta(seconds=30),
+    delete_expired_counters: timedelta(minutes=10),
     delete_expired_credentials: timedelta(minutes=10),
 }
 

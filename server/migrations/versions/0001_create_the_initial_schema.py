@@ -10,6 +10,15 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("limit_name", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("use_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("limit_name", "subject", name=op.f("pk_rate_limit_counters")),
+        prefixes=["UNLOGGED"],
+    )
+    op.create_table(
         "regions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -35,6 +44,12 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("destination", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "sms_opt_outs",
+        sa.Column("phone_e164", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("phone_e164", name=op.f("pk_sms_opt_outs")),
     )
     op.create_table(
         "users",
@@ -528,5 +543,7 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_table("businesses")
     op.drop_table("users")
+    op.drop_table("sms_opt_outs")
     op.drop_table("sign_in_codes")
     op.drop_table("regions")
+    op.drop_table("rate_limit_counters")

@@ -12,6 +12,8 @@ from vanward.auth.schemas import (
     VerifyResponse,
 )
 from vanward.auth.sessions import create_session_token
+from vanward.rate_limits.counters import RateLimit, enforce_rate_limit
+from vanward.rate_limits.dependencies import Caller
 from vanward.web.dependencies import Context, DatabaseSession
 from vanward.web.routing import MessagingRoute, create_router
 
@@ -20,8 +22,14 @@ router = create_router("auth")
 
 
 @code_router.post("/auth/code")
-def request_code(body: CodeRequest, session: DatabaseSession, context: Context) -> CodeResponse:
+def request_code(
+    body: CodeRequest, caller: Caller, session: DatabaseSession, context: Context
+) -> CodeResponse:
     destination = body.normalize_destination()
+    enforce_rate_limit(session, context, RateLimit.CODES_PER_CALLER, caller)
+    # Releases the counter's row, which the caller's other requests would wait for.
+    session.commit()
+    enforce_rate_limit(session, context, RateLimit.CODES_PER_DESTINATION, destination)
     issue_code(session, context, destination, body.language)
     return CodeResponse(destination=destination, resend_after_seconds=RESEND_DELAY.seconds)
 

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from vanward.context import AppContext, Gateways
 from vanward.messaging.gateways import DeliveryError, Email, PermanentDeliveryError
 from vanward.messaging.models import Channel, MessageStatus, OutboxMessage
+from vanward.messaging.suppression import require_deliverable
 
 LEASE_DURATION = timedelta(minutes=1)
 FIRST_RETRY_DELAY = timedelta(seconds=5)
@@ -20,7 +21,7 @@ logger = logging.getLogger(__name__)
 
 def deliver_due_messages(context: AppContext, channel: Channel) -> None:
     while message := claim_message(context, channel):
-        record_attempt(context, message, attempt_delivery(context.gateways, message))
+        record_attempt(context, message, attempt_delivery(context, message))
 
 
 def claim_message(context: AppContext, channel: Channel) -> OutboxMessage | None:
@@ -43,9 +44,10 @@ def claim_message(context: AppContext, channel: Channel) -> OutboxMessage | None
         return message
 
 
-def attempt_delivery(gateways: Gateways, message: OutboxMessage) -> MessageStatus:
+def attempt_delivery(context: AppContext, message: OutboxMessage) -> MessageStatus:
     try:
-        send_message(gateways, message)
+        require_deliverable(context, message)
+        send_message(context.gateways, message)
     except PermanentDeliveryError as error:
         logger.warning("Message %s was refused: %s", message.id, error)
         return MessageStatus.FAILED

@@ -5,6 +5,7 @@ from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vanward.businesses.tenancy import OwnedRow
+from vanward.database import Base
 
 
 class Channel(StrEnum):
@@ -37,4 +38,13 @@ class OutboxMessage(OwnedRow):
     attempt_count: Mapped[int] = mapped_column(default=0)
     # Also the end of the lease while a worker is sending.
     next_attempt_at: Mapped[datetime]
+    created_at: Mapped[datetime]
+
+
+class SmsOptOut(Base):
+    """A phone number that sent STOP."""
+
+    __tablename__ = "sms_opt_outs"
+
+    phone_e164: Mapped[str] = mapped_column(primary_key=True)
     created_at: Mapped[datetime]

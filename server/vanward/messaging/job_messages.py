@@ -1,0 +1,73 @@
+"""The wording of messages to clients about their jobs."""
+
+from enum import StrEnum
+
+from vanward.i18n.formatting import Formatter
+from vanward.jobs.models import Job
+from vanward.messaging.models import Channel
+from vanward.messaging.outbox import MessageContent
+from vanward.web.emails import render_email
+
+
+class JobEvent(StrEnum):
+    """Each value is a key prefix in the "notification" catalog."""
+
+    BOOKED = "booked"
+    MOVED = "moved"
+    CANCELED = "canceled"
+    REMINDER = "reminder"
+    ON_MY_WAY = "onMyWay"
+
+
+def build_manage_url(public_url: str, job: Job) -> str:
+    return f"{public_url}/m/{job.manage_token}"
+
+
+def describe_service(job: Job) -> str:
+    return " + ".join([job.service_name, *(add_on.name for add_on in job.add_ons)])
+
+
+def describe_address(job: Job) -> str:
+    address = job.address
+    return ", ".join(filter(None, [address.text, address.unit, address.locality]))
+
+
+def build_job_message(
+    event: JobEvent,
+    job: Job,
+    channel: Channel,
+    formatter: Formatter,
+    public_url: str,
+    **params: str,
+) -> MessageContent:
+    """An SMS repeats nothing that a visitor typed, so it cannot carry a stranger's text."""
+    params |= {
+        "business": formatter.business.name,
+        "service": job.service_name,
+        "day": formatter.format_short_day(job.start),
+        "time": formatter.format_time(job.start),
+    }
+    subject = formatter.translate(f"notification.{event}Subject", **params)
+    summary = formatter.translate(f"notification.{event}Body", **params)
+    has_link = event not in (JobEvent.CANCELED, JobEvent.ON_MY_WAY)
+    manage_url = build_manage_url(public_url, job) if has_link else None
+    sentences = [summary]
+    if manage_url:
+        sentences.append(formatter.translate("notification.link", url=manage_url))
+
+    if channel is Channel.SMS:
+        stop_hint = formatter.translate("notification.stopHint")
+        return MessageContent(subject, "\n".join([*sentences, stop_hint]))
+
+    html = render_email(
+        "email/job.html",
+        formatter,
+        public_url,
+        title=formatter.translate(f"notification.{event}Title"),
+        summary=summary,
+        job=job,
+        service=describe_service(job),
+        address=describe_address(job),
+        manage_url=manage_url,
+    )
+    return MessageContent(subject, "\n\n".join(sentences), html)

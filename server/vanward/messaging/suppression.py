@@ -1,0 +1,29 @@
+"""The last checks before a queued message is handed to a gateway."""
+
+from vanward.context import AppContext
+from vanward.errors import RateLimitedError
+from vanward.messaging.consent import has_opted_out
+from vanward.messaging.gateways import PermanentDeliveryError
+from vanward.messaging.models import Channel, OutboxMessage
+from vanward.messaging.reminders import is_obsolete_reminder
+from vanward.rate_limits.counters import RateLimit, enforce_rate_limit
+
+
+def require_deliverable(context: AppContext, message: OutboxMessage) -> None:
+    """Raise PermanentDeliveryError if `message` must not be sent."""
+    with context.session_factory.begin() as session:
+        if is_obsolete_reminder(session, message, context.clock()):
+            raise PermanentDeliveryError("the reminder's job has changed")
+        if message.channel is not Channel.SMS:
+            return
+        if has_opted_out(session, message.recipient):
+            raise PermanentDeliveryError("the recipient sent STOP")
+        if message.attempt_count > 1:
+            return
+        # Counted per business, so that one business cannot use up another's texts to a client.
+        destination = f"{message.business_id}:{message.recipient}"
+        try:
+            enforce_rate_limit(session, context, RateLimit.TEXTS_PER_BUSINESS, message.business_id)
+            enforce_rate_limit(session, context, RateLimit.TEXTS_PER_DESTINATION, destination)
+        except RateLimitedError as error:
+            raise PermanentDeliveryError(error.message) from None
