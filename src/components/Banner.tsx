@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, tones, useThemeTokens, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  tone?: Tone;
+  icon?: IconName;
+  /** The bold start of the paragraph. */
+  title?: string;
+  message?: string;
+  /** Makes the whole banner a button, and appends its label as a link. */
+  action?: { label: string; onPress: () => void };
+}
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  primary: 'information-outline',
+  travel: 'alert-outline',
+  success: 'check-circle-outline',
+  error: 'alert-circle-outline',
+  neutral: 'information-outline',
+};
+
+export const Banner = ({
+  tone = 'primary',
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  action,
+}: BannerProps) => {
+  const { colors } = useThemeTokens();
+  const { foreground, background } = tones[tone];
+  const style = [styles.banner, { backgroundColor: colors[background] }];
+
+  const content = (
+    <>
+      <Icon name={icon} color={foreground} />
+      <AppText variant="detail" color={foreground} style={styles.text}>
+        {title ? (
+          <AppText variant="label" color={foreground}>
+            {title}{' '}
+          </AppText>
+        ) : null}
+        {message ? `${message} ` : null}
+        {action && (
+          <AppText variant="label" color={foreground} style={styles.link}>
+            {action.label}
+          </AppText>
+        )}
+      </AppText>
+    </>
+  );
+
+  return action ? (
+    <Touchable onPress={() => action.onPress()} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View
+      accessible
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={style}
+    >
+      {content}
+    </View>
+  );
+};
+
+/** Shows a refusal inline. Renders nothing without a message. */
+export const ErrorBanner = ({ message }: { message?: string | null }) =>
+  message ? <Banner tone="error" message={message} /> : null;
+
+export const NeedsConnectionBanner = ({ message }: { message?: string }) => {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="neutral"
+      icon="wifi-off"
+      title={t('common.needsConnection')}
+      message={message ?? t('common.needsConnectionHint')}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+  },
+  text: { flex: 1 },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,29 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { useThemeTokens } from '../theme';
+
+/** Fills its parent. A rounded parent needs `overflow: 'hidden'`. */
+export const GradientBackground = () => {
+  const { colors } = useThemeTokens();
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 1 1"
+        preserveAspectRatio="none"
+      >
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0.8" y2="1">
+            <Stop offset="0" stopColor={colors.gradientStart} />
+            <Stop offset="1" stopColor={colors.gradientEnd} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="1" height="1" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+};

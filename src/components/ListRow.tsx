@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type ColorName, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon circle, for example with an Avatar. */
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. Pass null for nothing. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export const ListRow = ({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  tone,
+  leading = icon && <IconCircle icon={icon} tone={tone} />,
+  onPress,
+  trailing = onPress && (
+    <Icon name="chevron-right" size={22} color="textSecondary" />
+  ),
+  isDisabled = false,
+  accessibilityLabel,
+}: ListRowProps) => {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="detail" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,171 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
+  onClose: () => void;
+  /** Shown beside a close button. */
+  title?: string;
+  /** Fills the screen for children that scroll by themselves, such as a BottomSheetFlatList. */
+  isFullHeight?: boolean;
+}
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION = { duration: 240 };
+
+const Backdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    accessible={false}
+    accessibilityRole="none"
+    accessibilityLabel=""
+    accessibilityHint=""
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.55}
+  />
+);
+
+// The default background and handle carry untranslated accessibility labels.
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={[style, useStyles().background]} />
+);
+
+const Handle = () => <View style={useStyles().handle} />;
+
+const PresentedSheet = ({
+  onClose,
+  title,
+  isFullHeight = false,
+  children,
+}: PropsWithChildren<SheetProps>) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(true);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        modalRef.current?.dismiss();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+
+  const header = title ? (
+    <View style={styles.header}>
+      <AppText role="heading" variant="heading" style={styles.fill}>
+        {title}
+      </AppText>
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={t('common.close')}
+        onPress={onClose}
+      />
+    </View>
+  ) : null;
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.md}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      animationConfigs={ANIMATION}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      // Unmounting also dismisses the modal, but then the owner has already closed it.
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      {isFullHeight ? (
+        <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+          {header}
+          {children}
+        </View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={{ paddingBottom: Math.max(insets.bottom, spacing.lg) }}
+          >
+            {header}
+            <View style={styles.content}>{children}</View>
+          </View>
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+};
+
+/** A modal bottom sheet. Its children mount on opening, outside the screen's React context. */
+export const Sheet = (props: PropsWithChildren<SheetProps>) =>
+  props.isOpen ? <PresentedSheet {...props} /> : null;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginTop: 10,
+    marginBottom: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.sm,
+  },
+  content: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+  fill: { flex: 1 },
+}));
