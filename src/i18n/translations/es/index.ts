@@ -1,2 +1,3 @@
 export { default as common } from './common.json';
+export { default as errors } from './errors.json';
 export { default as upgrade } from './upgrade.json';

@@ -1,0 +1,32 @@
+import type { Language } from '../services/api/models';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import {
+  preferencesChanged,
+  type LanguagePreference,
+  type ThemePreference,
+} from '../store/preferencesSlice';
+import { useDeviceServices } from './useDeviceServices';
+
+export const usePreferences = () => {
+  const dispatch = useAppDispatch();
+  const preferences = useAppSelector(state => state.preferences);
+  return {
+    ...preferences,
+    setTheme: (theme: ThemePreference) => {
+      dispatch(preferencesChanged({ theme }));
+    },
+    setLanguage: (language: LanguagePreference) => {
+      dispatch(preferencesChanged({ language }));
+    },
+  };
+};
+
+/** The chosen language, else the phone's, else English. */
+export const useLanguage = (): Language => {
+  const services = useDeviceServices();
+  const preference = useAppSelector(state => state.preferences.language);
+  if (preference !== 'system') {
+    return preference;
+  }
+  return /^es\b/.test(services.getLocale().languageTag) ? 'es' : 'en';
+};

@@ -1,0 +1,18 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { Schemas } from '../services/api/models';
+import type { DraftsState } from './draftsSlice';
+import type { RecordsState } from './recordsReducer';
+
+export type Account = Schemas['SessionResponse'];
+
+/** The state that belongs to one user and is stored under that user's keys. */
+export interface UserState {
+  records: RecordsState;
+  drafts: DraftsState;
+}
+
+/** Replaces all per-user state in one step, so that two accounts never mix. */
+export const accountLoaded = createAction<
+  UserState & { account: Account; token: string | null }
+>('accountLoaded');

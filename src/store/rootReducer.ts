@@ -1,0 +1,21 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { alertsSlice } from './alertsSlice';
+import { connectionSlice } from './connectionSlice';
+import { draftsSlice } from './draftsSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { queryApi } from './queryApi';
+import { recordsReducer } from './recordsReducer';
+import { sessionSlice } from './sessionSlice';
+
+export const rootReducer = combineSlices(
+  alertsSlice,
+  connectionSlice,
+  draftsSlice,
+  preferencesSlice,
+  queryApi,
+  sessionSlice,
+  { records: recordsReducer },
+);
+
+export type RootState = ReturnType<typeof rootReducer>;

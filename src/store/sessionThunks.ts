@@ -1,0 +1,57 @@
+import { catchApiError } from '../services/api/errors';
+import type { Schemas } from '../services/api/models';
+import { accountLoaded, type Account } from './accountLoaded';
+import { preferencesChanged } from './preferencesSlice';
+import { queryApi } from './queryApi';
+import { sessionStarted, signedOut } from './sessionSlice';
+import type { AppThunk } from './types';
+
+const loadAccount =
+  (account: Account, token: string | null): AppThunk =>
+  async (dispatch, _getState, { persistence, services }) => {
+    const userState = await persistence.loadUserState(
+      account.userId,
+      services.clock.now(),
+    );
+    dispatch(accountLoaded({ ...userState, account, token }));
+    persistence.markUserStateSaved();
+    dispatch(queryApi.util.resetApiState());
+  };
+
+export const restoreState =
+  (): AppThunk =>
+  async (dispatch, _getState, { persistence, services }) => {
+    const { preferences, account } = await persistence.loadDeviceState();
+    dispatch(preferencesChanged(preferences));
+    // The iOS keychain outlives an uninstall, so a token counts only with its stored account.
+    if (account) {
+      await dispatch(loadAccount(account, await services.secureStorage.read()));
+      dispatch(sessionStarted());
+    }
+  };
+
+export const signIn =
+  ({ token, ...account }: Schemas['VerifyResponse']): AppThunk =>
+  async (dispatch, _getState, { persistence, services, syncEngine }) => {
+    // The stored account is written first, so that the new token never meets the previous user.
+    await services.secureStorage.clear();
+    await persistence.save();
+    await dispatch(loadAccount(account, token));
+    await persistence.save();
+    await services.secureStorage.write(token);
+    await syncEngine.synchronize();
+    dispatch(sessionStarted());
+  };
+
+export const signOut =
+  (): AppThunk =>
+  async (dispatch, getState, { api, persistence, services }) => {
+    const { account } = getState().session;
+    // Not awaited: signing out works offline, and an unused token expires by itself.
+    catchApiError(api.delete('/session'));
+    dispatch(signedOut());
+    await services.secureStorage.clear();
+    if (account) {
+      await persistence.removeUserState(account.userId);
+    }
+  };
