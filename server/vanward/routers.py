@@ -2,6 +2,7 @@ import vanward.auth.router
 import vanward.businesses.router
 import vanward.catalog.router
 import vanward.clients.router
+import vanward.geo.tiles.router
 import vanward.messaging.router
 import vanward.sync.router
 import vanward.web.health
@@ -14,6 +15,7 @@ ROUTERS = [
     vanward.catalog.router.router,
     vanward.clients.router.router,
     vanward.messaging.router.router,
+    vanward.geo.tiles.router.router,
     vanward.sync.router.router,
     vanward.web.health.router,
     vanward.web.logo_thumbnails.router,
