@@ -125,6 +125,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_user_id", name=op.f("uq_businesses_owner_user_id")),
     )
     op.create_table(
+        "map_tiles",
+        sa.Column("zoom", sa.Integer(), nullable=False),
+        sa.Column("x", sa.Integer(), nullable=False),
+        sa.Column("y", sa.Integer(), nullable=False),
+        sa.Column("region_id", sa.Text(), nullable=False),
+        sa.Column("gzip_data", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["region_id"], ["regions.id"], name=op.f("fk_map_tiles_region_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("zoom", "x", "y", "region_id", name=op.f("pk_map_tiles")),
+    )
+    op.create_index(op.f("ix_map_tiles_region_id"), "map_tiles", ["region_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -541,6 +554,8 @@ def downgrade() -> None:
     op.drop_table("booking_slugs")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_map_tiles_region_id"), table_name="map_tiles")
+    op.drop_table("map_tiles")
     op.drop_table("businesses")
     op.drop_table("users")
     op.drop_table("sms_opt_outs")
