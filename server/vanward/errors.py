@@ -59,10 +59,13 @@ class ErrorCode(StrEnum):
     # Jobs
     ADD_ON_NOT_FOUND = "add_on_not_found"
     ALREADY_EXISTS = "already_exists"
+    DURATION_TOO_LONG = "duration_too_long"
     END_BEFORE_START = "end_before_start"
     JOB_CONFLICT = "job_conflict"
     JOB_HAS_PAYMENTS = "job_has_payments"
     JOB_NOT_FOUND = "job_not_found"
+    SCHEDULE_CHANGED = "schedule_changed"
+    SERVICE_INACTIVE = "service_inactive"
 
     # Booking
     SLOT_UNAVAILABLE = "slot_unavailable"

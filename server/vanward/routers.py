@@ -3,6 +3,7 @@ import vanward.businesses.router
 import vanward.catalog.router
 import vanward.clients.router
 import vanward.geo.tiles.router
+import vanward.jobs.router
 import vanward.messaging.router
 import vanward.sync.router
 import vanward.web.health
@@ -16,6 +17,7 @@ ROUTERS = [
     vanward.clients.router.router,
     vanward.messaging.router.router,
     vanward.geo.tiles.router.router,
+    vanward.jobs.router.router,
     vanward.sync.router.router,
     vanward.web.health.router,
     vanward.web.logo_thumbnails.router,

@@ -92,6 +92,7 @@ def upgrade() -> None:
         sa.Column("booking_enabled", sa.Boolean(), nullable=False),
         sa.Column("availability", postgresql.JSONB(), nullable=False),
         sa.Column("travel_factor", sa.Double(), nullable=False),
+        sa.Column("has_new_drives", sa.Boolean(), nullable=False),
         sa.Column(
             "plan",
             sa.Enum("free", "pro", name="plan", native_enum=False, length=32),
@@ -378,12 +379,13 @@ def upgrade() -> None:
         ),
         sa.Column("en_route_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("travel_from_prev_min", sa.Integer(), nullable=True),
         sa.Column("travel_distance_meters", sa.Integer(), nullable=True),
         sa.Column("is_travel_estimated", sa.Boolean(), nullable=False),
+        sa.Column("routed_travel_seconds", sa.Integer(), nullable=True),
         sa.Column("leave_by", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("return_distance_meters", sa.Integer(), nullable=True),
         sa.Column("price_cents", sa.BigInteger(), nullable=False),
         sa.Column("tax_rate_percent", sa.Numeric(precision=7, scale=4), nullable=False),
         sa.Column(

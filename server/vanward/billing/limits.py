@@ -1,7 +1,9 @@
 """What the free plan allows. Call the counting checks under the business lock."""
 
 import calendar
-from datetime import datetime
+from collections import Counter
+from collections.abc import Iterable
+from datetime import date, datetime
 from typing import Literal
 
 from sqlalchemy import func
@@ -25,25 +27,29 @@ def require_pro_plan(business: Business, feature: Literal["booking", "branding"]
         )
 
 
-def enforce_job_limit(session: Session, business: Business, start: datetime) -> None:
-    """Refuse one more job in the calendar month of `start` if that month is full."""
+def enforce_job_limit(session: Session, business: Business, starts: Iterable[datetime]) -> None:
+    """Refuse new jobs at `starts` if a calendar month has no room for them."""
     if business.is_pro:
         return
-    day = start.astimezone(business.zone).date()
-    last_day = day.replace(day=calendar.monthrange(day.year, day.month)[1])
-    month_start, month_end = get_date_range_bounds(day.replace(day=1), last_day, business.zone)
-    job_count = session.scalars(
+    months = Counter(start.astimezone(business.zone).date().replace(day=1) for start in starts)
+    for month, new_job_count in months.items():
+        if count_month_jobs(session, business, month) + new_job_count > FREE_JOBS_PER_MONTH:
+            raise ConflictError(
+                ErrorCode.PLAN_LIMIT_REACHED,
+                f"the free plan allows {FREE_JOBS_PER_MONTH} jobs in {month:%Y-%m}",
+                feature="jobs",
+                limit=FREE_JOBS_PER_MONTH,
+            )
+
+
+def count_month_jobs(session: Session, business: Business, first_day: date) -> int:
+    last_day = first_day.replace(day=calendar.monthrange(first_day.year, first_day.month)[1])
+    month_start, month_end = get_date_range_bounds(first_day, last_day, business.zone)
+    return session.scalars(
         select_owned(Job, business)
         .with_only_columns(func.count())
         .where(Job.start >= month_start, Job.start < month_end, Job.status != JobStatus.CANCELED)
     ).one()
-    if job_count >= FREE_JOBS_PER_MONTH:
-        raise ConflictError(
-            ErrorCode.PLAN_LIMIT_REACHED,
-            f"the free plan allows {FREE_JOBS_PER_MONTH} jobs in {day:%Y-%m}",
-            feature="jobs",
-            limit=FREE_JOBS_PER_MONTH,
-        )
 
 
 def enforce_service_limit(session: Session, business: Business) -> None:

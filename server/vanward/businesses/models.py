@@ -57,6 +57,7 @@ class Business(Base):
     )
     # The multiplier of routed drive times, learned from the owner's own drives.
     travel_factor: Mapped[float] = mapped_column(default=1.0)
+    has_new_drives: Mapped[bool] = mapped_column(default=False)
 
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
     plan_status: Mapped[PlanStatus] = mapped_column(default=PlanStatus.ACTIVE)

@@ -88,13 +88,16 @@ class Job(SyncedRow):
     status: Mapped[JobStatus] = mapped_column(default=JobStatus.SCHEDULED)
     en_route_at: Mapped[datetime | None]
     started_at: Mapped[datetime | None]
-    completed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
     travel_from_prev_min: Mapped[int | None]
     travel_distance_meters: Mapped[int | None]
     is_travel_estimated: Mapped[bool] = mapped_column(default=False)
+    # The router's duration before the business's travel factor, which is learned against it.
+    routed_travel_seconds: Mapped[int | None]
     leave_by: Mapped[datetime | None]
+    # The drive back to the base, stored on completion for the mileage log.
+    return_distance_meters: Mapped[int | None]
 
     # The service and its add-ons, before any added tax.
     price_cents: Mapped[int] = mapped_column(BigInteger)

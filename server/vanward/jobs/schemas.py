@@ -8,6 +8,7 @@ from vanward.catalog.add_ons import AddOn, AddOnIds
 from vanward.geo.schemas import Address
 from vanward.jobs.models import JobContact, JobSource, JobStatus, PaymentState
 from vanward.money import TaxMode
+from vanward.scheduling.conflicts import ConflictKind
 from vanward.schemas import (
     ApiModel,
     Id,
@@ -68,6 +69,8 @@ class JobPatch(PatchModel):
     allow_conflict: bool = False
     # Tells the client about a move, a cancellation, or the arrival time for status `en_route`.
     notify_client: bool = False
+    # The arrival time for that message. Defaults to the planned drive after the status change.
+    arrives_at: Instant | None = None
 
 
 class JobResponse(ApiModel):
@@ -107,6 +110,21 @@ class JobResponse(ApiModel):
     total_cents: int
     paid_cents: int
     payment_state: PaymentState
+
+
+class ConflictResponse(ApiModel):
+    """Why the job at `start` does not fit. These are also the params of `job_conflict`."""
+
+    start: datetime
+    kind: ConflictKind
+    late_by_min: int
+    buffer_min: int
+    travel_min: int
+    # The job or time block that it conflicts with.
+    other_id: str
+    other_name: str
+    other_start: datetime
+    other_end: datetime
 
 
 class TimeBlockInput(ApiModel):

@@ -1,0 +1,96 @@
+"""Reads schedules and jobs by date."""
+
+from collections.abc import Collection, Sequence
+from datetime import date, timedelta
+from typing import Any
+
+from sqlalchemy import Float, bindparam, false, null, select, true
+from sqlalchemy.orm import Session
+
+from vanward.businesses.models import Business
+from vanward.businesses.tenancy import select_owned
+from vanward.clock import get_date_range_bounds
+from vanward.errors import ConflictError, ErrorCode
+from vanward.geo.travel import Point
+from vanward.jobs.models import MAX_JOB_DURATION, Job, JobStatus, TimeBlock
+from vanward.scheduling.schedule import Block, Schedule, Stop
+from vanward.scheduling.travel_times import Drive
+
+# Buffers and drives reach into the neighbouring days by less than this.
+NEIGHBOR_MARGIN = timedelta(hours=12)
+
+# Slot queries are the hottest path, so this reads plain columns in one prebuilt statement.
+SCHEDULE_QUERY = (
+    select(
+        false(),
+        Job.id,
+        Job.client_name,
+        Job.start,
+        Job.end,
+        Job.buffer_min,
+        Job.address["lat"].astext.cast(Float),
+        Job.address["lng"].astext.cast(Float),
+        Job.travel_from_prev_min,
+        Job.travel_distance_meters,
+        Job.is_travel_estimated,
+        Job.routed_travel_seconds,
+    )
+    .where(
+        Job.business_id == bindparam("business_id"),
+        Job.status != JobStatus.CANCELED,
+        Job.start.between(bindparam("earliest_start"), bindparam("range_end")),
+        Job.end > bindparam("range_start"),
+    )
+    .union_all(
+        select(
+            true(), TimeBlock.id, TimeBlock.title, TimeBlock.start, TimeBlock.end, *[null()] * 7
+        ).where(
+            TimeBlock.business_id == bindparam("business_id"),
+            TimeBlock.end > bindparam("range_start"),
+            TimeBlock.start < bindparam("range_end"),
+        )
+    )
+)
+
+
+def get_base_point(business: Business) -> Point:
+    if business.base_address is None:
+        raise ConflictError(ErrorCode.SETUP_INCOMPLETE, "baseAddress must be set first")
+    return business.base_address.point
+
+
+def load_schedule(session: Session, business: Business, days: Collection[date]) -> Schedule:
+    """Return every stop and block that can affect a job on one of `days`."""
+    range_start, range_end = get_date_range_bounds(min(days), max(days), business.zone)
+    parameters = {
+        "business_id": business.id,
+        "earliest_start": range_start - NEIGHBOR_MARGIN - MAX_JOB_DURATION,
+        "range_start": range_start - NEIGHBOR_MARGIN,
+        "range_end": range_end + NEIGHBOR_MARGIN,
+    }
+    stops, blocks = [], []
+    rows: Sequence[Sequence[Any]] = session.execute(SCHEDULE_QUERY, parameters).all()
+    for row in rows:
+        is_block, row_id, name, start, end, buffer_min, lat, lng, *drive_values = row
+        if is_block:
+            blocks.append(Block(row_id, name, start, end))
+        else:
+            drive = None if None in drive_values else Drive(*drive_values)
+            stops.append(Stop(row_id, name, start, end, buffer_min, Point(lat, lng), drive))
+    return Schedule(stops, blocks, get_base_point(business), business.zone)
+
+
+def list_jobs(session: Session, business: Business, first_day: date, last_day: date) -> list[Job]:
+    """Return the jobs that overlap `first_day` through `last_day`, canceled ones included."""
+    range_start, range_end = get_date_range_bounds(first_day, last_day, business.zone)
+    return list(
+        session.scalars(
+            select_owned(Job, business)
+            .where(
+                Job.start >= range_start - MAX_JOB_DURATION,
+                Job.start < range_end,
+                Job.end > range_start,
+            )
+            .order_by(Job.start, Job.id)
+        )
+    )

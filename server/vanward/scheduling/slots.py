@@ -1,0 +1,140 @@
+"""The start times at which a new job fits."""
+
+from collections.abc import Iterator
+from datetime import UTC, date, datetime, timedelta
+from typing import NamedTuple
+
+from vanward.geo.travel import Point, PointPair
+from vanward.scheduling.availability import Availability
+from vanward.scheduling.conflicts import Candidate, find_conflict
+from vanward.scheduling.rules import MINUTE
+from vanward.scheduling.schedule import Schedule, list_days
+from vanward.scheduling.travel_times import TravelTimes
+from vanward.scheduling.working_hours import list_windows
+
+# Sunday in every zone, so that the service area does not change with the time of the request.
+SERVICE_AREA_INSTANT = datetime(2023, 1, 1, 11, tzinfo=UTC)
+
+
+class SlotRequest(NamedTuple):
+    duration_min: int
+    buffer_min: int
+    # None while the address is unknown.
+    point: Point | None
+
+
+class Slot(NamedTuple):
+    start: datetime
+    # How much longer the day's driving becomes. None while the address is unknown.
+    added_travel_min: int | None
+
+
+def list_slots(
+    schedule: Schedule,
+    availability: Availability,
+    request: SlotRequest,
+    first_day: date,
+    last_day: date,
+    now: datetime,
+    travel: TravelTimes,
+) -> list[Slot]:
+    """Return the slots from `first_day` through `last_day` that `availability` offers."""
+    today = schedule.get_day(now)
+    last_bookable_day = today + timedelta(days=availability.max_advance_days)
+    earliest_start = now + availability.min_notice_min * MINUTE
+    days = list_days(max(first_day, today), min(last_day, last_bookable_day))
+    candidates = [
+        candidate
+        for day in days
+        for candidate in list_candidates(schedule, availability, request, day)
+        if candidate.start >= earliest_start
+    ]
+    travel.load_legs(list_required_pairs(schedule, candidates))
+    return [
+        Slot(candidate.start, calculate_added_travel_min(schedule, candidate, travel))
+        for candidate in candidates
+        if find_conflict(schedule, candidate, travel) is None
+        and is_reachable(schedule, candidate, now, travel)
+    ]
+
+
+def list_candidates(
+    schedule: Schedule, availability: Availability, request: SlotRequest, day: date
+) -> list[Candidate]:
+    """Return the starts inside the working hours of `day` that overlap no job."""
+    duration = request.duration_min * MINUTE
+    step = availability.slot_interval_min * MINUTE
+    starts = {
+        window_start + index * step
+        for window_start, window_end in list_windows(availability, day, schedule.zone)
+        for index in range((window_end - duration - window_start) // step + 1)
+    }
+    return [
+        Candidate(start, start + duration, request.buffer_min, request.point)
+        for start in sorted(starts)
+        if schedule.is_free(start, start + duration)
+    ]
+
+
+def find_adjacent_points(schedule: Schedule, candidate: Candidate) -> PointPair:
+    """Return where the owner comes from and goes next. Both default to the base."""
+    previous, following = schedule.find_neighbors(candidate.start)
+    origin = schedule.get_origin(previous, candidate.start)
+    if following and schedule.is_same_day(candidate.free_at, following.start):
+        return origin, following.point
+    return origin, schedule.base
+
+
+def list_required_pairs(schedule: Schedule, candidates: list[Candidate]) -> Iterator[PointPair]:
+    for candidate in candidates:
+        if candidate.point:
+            origin, destination = find_adjacent_points(schedule, candidate)
+            yield origin, candidate.point
+            yield candidate.point, destination
+            if destination == schedule.base:
+                yield origin, destination
+
+
+def is_reachable(
+    schedule: Schedule, candidate: Candidate, now: datetime, travel: TravelTimes
+) -> bool:
+    """Return whether the drive to `candidate` can still begin in time."""
+    previous, _ = schedule.find_neighbors(candidate.start)
+    origin = schedule.get_origin(previous, candidate.start)
+    travel_min = travel.get_minutes(origin, candidate.point, candidate.start)
+    return now + travel_min * MINUTE <= candidate.start
+
+
+def calculate_added_travel_min(
+    schedule: Schedule, candidate: Candidate, travel: TravelTimes
+) -> int | None:
+    if candidate.point is None:
+        return None
+    origin, destination = find_adjacent_points(schedule, candidate)
+    _, following = schedule.find_neighbors(candidate.start)
+    if following and destination != schedule.base:
+        arrive_by = following.start
+        direct_min = following.get_travel_min(origin, travel)
+    else:
+        arrive_by = candidate.end
+        direct_min = travel.get_minutes(origin, destination, arrive_by)
+    inbound_min = travel.get_minutes(origin, candidate.point, candidate.start)
+    onward_min = travel.get_minutes(candidate.point, destination, arrive_by)
+    return max(0, inbound_min + onward_min - direct_min)
+
+
+def choose_best_slots(schedule: Schedule, slots: list[Slot], count: int) -> list[Slot]:
+    """Return up to `count` slots that add the least driving, in different gaps where possible."""
+    ranked_slots = sorted(slots, key=lambda slot: (slot.added_travel_min or 0, slot.start))
+    best_by_gap: dict[object, Slot] = {}
+    for slot in ranked_slots:
+        gap = (schedule.get_day(slot.start), schedule.find_neighbors(slot.start))
+        best_by_gap.setdefault(gap, slot)
+    unique_slots = dict.fromkeys([*best_by_gap.values(), *ranked_slots])
+    return sorted(list(unique_slots)[:count])
+
+
+def is_in_service_area(
+    base: Point, point: Point, availability: Availability, travel: TravelTimes
+) -> bool:
+    return travel.get_minutes(base, point, SERVICE_AREA_INSTANT) <= availability.max_travel_min
