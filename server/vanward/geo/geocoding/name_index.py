@@ -1,0 +1,99 @@
+"""An inverted index from words to the spellings of street names."""
+
+from bisect import bisect_left
+from collections import defaultdict
+from dataclasses import dataclass
+from itertools import accumulate, chain
+from typing import NamedTuple
+
+import numpy as np
+from numpy.typing import NDArray
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from vanward.geo.geocoding.normalization import list_spellings
+from vanward.geo.geocoding.streets import POINT_DTYPE, Street
+from vanward.geo.geocoding.vocabulary import GENERIC_WORDS, STREET_TYPES, SYNONYMS
+
+# In a shorter word, one different letter makes another name: "Pine" and "Pike".
+MIN_TYPO_LENGTH = 5
+MIN_TRANSPOSITION_LENGTH = 4
+LAST_CHARACTER = chr(0x10FFFF)
+
+
+class Spelling(NamedTuple):
+    words: tuple[str, ...]
+    street: Street
+
+
+@dataclass(frozen=True)
+class Term:
+    """A typed word, and the words of street names that it can stand for."""
+
+    word: str
+    synonyms: frozenset[str]
+    corrections: frozenset[str]
+    is_prefix: bool
+
+
+class NameIndex:
+    def __init__(self, streets: list[Street]) -> None:
+        self.spellings = [
+            Spelling(words, street)
+            for street in streets
+            for name in (street.name, *street.alternative_names)
+            for words in list_spellings(name)
+        ]
+        self.centers = np.array([item.street.outline[0] for item in self.spellings], POINT_DTYPE)
+        self.distinctive_word_counts = np.array(
+            [count_distinctive_words(spelling.words) for spelling in self.spellings], dtype=int
+        )
+        self.lacks_type = np.array(
+            [STREET_TYPES.isdisjoint(spelling.words) for spelling in self.spellings], dtype=bool
+        )
+
+        postings = defaultdict(list)
+        for index, spelling in enumerate(self.spellings):
+            for word in spelling.words:
+                postings[word].append(index)
+        # Postings are stored in word order, so that those of a prefix are one slice.
+        self.words = sorted(postings)
+        self.word_indexes = {word: index for index, word in enumerate(self.words)}
+        self.offsets = [0, *accumulate(len(postings[word]) for word in self.words)]
+        self.postings = np.fromiter(chain.from_iterable(map(postings.get, self.words)), np.int32)  # type: ignore[arg-type]
+        self.words_by_length: dict[int, list[str]] = {}
+        for word in filter(str.isalpha, self.words):
+            self.words_by_length.setdefault(len(word), []).append(word)
+
+    def is_known_word(self, word: str) -> bool:
+        return word in self.word_indexes or word in SYNONYMS
+
+    def find_corrections(self, word: str) -> frozenset[str]:
+        """Return the words one edit from `word`. A word that some street has is not a typo."""
+        if self.is_known_word(word) or not word.isalpha() or len(word) < MIN_TRANSPOSITION_LENGTH:
+            return frozenset()
+        return frozenset(
+            candidate
+            for length in range(len(word) - 1, len(word) + 2)
+            for candidate, _, _ in process.extract_iter(
+                word, self.words_by_length.get(length, []), scorer=OSA.distance, score_cutoff=1
+            )
+            if max(length, len(word)) >= MIN_TYPO_LENGTH or sorted(candidate) == sorted(word)
+        )
+
+    def match_term(self, term: Term) -> NDArray[np.bool_]:
+        """Return a mask of the spellings that `term` can be part of."""
+        # People add a type to names that are mapped without one: "Calle Zabala".
+        mask = self.lacks_type & (term.word in STREET_TYPES)
+        for word in term.synonyms | term.corrections:
+            if (index := self.word_indexes.get(word)) is not None:
+                mask[self.postings[self.offsets[index] : self.offsets[index + 1]]] = True
+        if term.is_prefix:
+            start = bisect_left(self.words, term.word)
+            end = bisect_left(self.words, term.word + LAST_CHARACTER)
+            mask[self.postings[self.offsets[start] : self.offsets[end]]] = True
+        return mask
+
+
+def count_distinctive_words(words: tuple[str, ...] | list[str]) -> int:
+    return sum(word not in GENERIC_WORDS for word in words)
