@@ -2,6 +2,7 @@ import vanward.auth.router
 import vanward.businesses.router
 import vanward.catalog.router
 import vanward.clients.router
+import vanward.geo.geocoding.router
 import vanward.geo.tiles.router
 import vanward.jobs.router
 import vanward.messaging.router
@@ -18,6 +19,7 @@ ROUTERS = [
     vanward.messaging.router.router,
     vanward.geo.tiles.router.router,
     vanward.jobs.router.router,
+    vanward.geo.geocoding.router.router,
     vanward.sync.router.router,
     vanward.web.health.router,
     vanward.web.logo_thumbnails.router,

@@ -10,6 +10,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from vanward.auth.cleanup import delete_expired_credentials
 from vanward.context import AppContext
+from vanward.geo.geocoding.lookup import preload_address_indexes
 from vanward.messaging.delivery import deliver_due_messages
 from vanward.messaging.models import Channel
 from vanward.messaging.reminders import queue_due_reminders
@@ -22,6 +23,7 @@ TASK_INTERVALS: dict[Task, timedelta] = {
     **{partial(deliver_due_messages, channel=channel): timedelta(seconds=1) for channel in Channel},
     queue_due_reminders: timedelta(seconds=30),
     delete_expired_counters: timedelta(minutes=10),
+    preload_address_indexes: timedelta(seconds=2),
     delete_expired_credentials: timedelta(minutes=10),
 }
 

@@ -139,6 +139,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_map_tiles_region_id"), "map_tiles", ["region_id"], unique=False)
     op.create_table(
+        "region_localities",
+        sa.Column("region_id", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("radius_meters", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["region_id"],
+            ["regions.id"],
+            name=op.f("fk_region_localities_region_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("region_id", "position", name=op.f("pk_region_localities")),
+    )
+    op.create_table(
+        "region_streets",
+        sa.Column("region_id", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("alternative_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("postcodes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_hyphenated", sa.Boolean(), nullable=False),
+        sa.Column("houses", sa.LargeBinary(), nullable=False),
+        sa.Column("outline", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["region_id"],
+            ["regions.id"],
+            name=op.f("fk_region_streets_region_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("region_id", "position", name=op.f("pk_region_streets")),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -556,6 +591,8 @@ def downgrade() -> None:
     op.drop_table("booking_slugs")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_table("region_streets")
+    op.drop_table("region_localities")
     op.drop_index(op.f("ix_map_tiles_region_id"), table_name="map_tiles")
     op.drop_table("map_tiles")
     op.drop_table("businesses")

@@ -12,6 +12,7 @@ from sqlalchemy import delete
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
+from vanward.geo.geocoding.storage import import_addresses
 from vanward.geo.tiles.importing import import_tiles
 from vanward.regions.errors import RegionImportError
 from vanward.regions.extracts import read_extract_bounds
@@ -26,6 +27,7 @@ class ImportStep(NamedTuple):
 
 IMPORT_STEPS: list[ImportStep] = [
     ImportStep("Drawing map tiles", import_tiles),
+    ImportStep("Indexing addresses", import_addresses),
 ]
 
 

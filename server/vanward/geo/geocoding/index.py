@@ -16,7 +16,7 @@ class AddressIndex:
         self.streets = streets
         self.names = NameIndex(streets)
         self.localities = LocalityIndex(localities, streets)
-        # A circle around each street. The last point of an outline is the least central one.
+        # A circle around each street.
         self.street_centers = np.array([street.outline[0] for street in streets], POINT_DTYPE)
         self.street_radii = np.array([measure_radius(street) for street in streets])
 
