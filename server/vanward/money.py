@@ -28,6 +28,9 @@ def calculate_tax(price_cents: int, rate_percent: Decimal, mode: TaxMode) -> int
     return round_half_up(price_cents * rate_percent / divisor)
 
 
+def convert_to_major_units(amount_cents: int, currency: str) -> Decimal:
+    return Decimal(amount_cents).scaleb(-get_currency_precision(currency))
+
+
 def format_money(amount_cents: int, currency: str, locale: Locale) -> str:
-    amount = Decimal(amount_cents).scaleb(-get_currency_precision(currency))
-    return format_currency(amount, currency, locale=locale)
+    return format_currency(convert_to_major_units(amount_cents, currency), currency, locale=locale)

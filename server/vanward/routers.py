@@ -1,10 +1,12 @@
 import vanward.auth.router
 import vanward.businesses.router
 import vanward.catalog.router
+import vanward.clients.importing.router
 import vanward.clients.router
 import vanward.geo.geocoding.router
 import vanward.geo.tiles.router
 import vanward.jobs.router
+import vanward.exports.router
 import vanward.messaging.router
 import vanward.sync.router
 import vanward.web.health
@@ -15,11 +17,15 @@ ROUTERS = [
     vanward.auth.router.router,
     vanward.businesses.router.router,
     vanward.catalog.router.router,
+    vanward.clients.importing.router.progress_router,
+    vanward.clients.importing.router.router,
     vanward.clients.router.router,
     vanward.messaging.router.router,
     vanward.geo.tiles.router.router,
     vanward.jobs.router.router,
     vanward.geo.geocoding.router.router,
+    vanward.exports.router.download_router,
+    vanward.exports.router.router,
     vanward.sync.router.router,
     vanward.web.health.router,
     vanward.web.logo_thumbnails.router,

@@ -8,6 +8,9 @@ from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 2000
 MAX_YEAR = 2099
+MAX_NAME_LENGTH = 120
+MAX_SHORT_TEXT_LENGTH = 300
+MAX_LONG_TEXT_LENGTH = 10_000
 MAX_MINOR_UNITS = 1_000_000_000
 # PostgreSQL cannot store U+0000 in text or JSONB.
 TEXT_PATTERN = r"^[^\x00]*$"
@@ -61,13 +64,19 @@ def convert_to_utc(value: datetime) -> datetime:
 Id = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 Name = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=120, pattern=TEXT_PATTERN),
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH, pattern=TEXT_PATTERN
+    ),
 ]
 ShortText = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=300, pattern=TEXT_PATTERN)
+    str,
+    StringConstraints(
+        strip_whitespace=True, max_length=MAX_SHORT_TEXT_LENGTH, pattern=TEXT_PATTERN
+    ),
 ]
 LongText = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=10_000, pattern=TEXT_PATTERN)
+    str,
+    StringConstraints(strip_whitespace=True, max_length=MAX_LONG_TEXT_LENGTH, pattern=TEXT_PATTERN),
 ]
 MinorUnits = Annotated[int, Field(ge=0, le=MAX_MINOR_UNITS)]
 Instant = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)]

@@ -200,6 +200,19 @@ def upgrade() -> None:
         op.f("ix_booking_slugs_business_id"), "booking_slugs", ["business_id"], unique=False
     )
     op.create_table(
+        "calendar_feeds",
+        sa.Column("business_id", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_calendar_feeds_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("business_id", name=op.f("pk_calendar_feeds")),
+        sa.UniqueConstraint("token", name=op.f("uq_calendar_feeds_token")),
+    )
+    op.create_table(
         "clients",
         sa.Column("business_id", sa.Text(), nullable=False),
         sa.Column("id", sa.Text(), nullable=False),
@@ -248,6 +261,20 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("business_id", "id", name=op.f("pk_idempotency_records")),
+    )
+    op.create_table(
+        "import_progress",
+        sa.Column("business_id", sa.Text(), nullable=False),
+        sa.Column("progress_id", sa.Text(), nullable=False),
+        sa.Column("processed_row_count", sa.Integer(), nullable=False),
+        sa.Column("total_row_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_import_progress_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("business_id", name=op.f("pk_import_progress")),
     )
     op.create_table(
         "logos",
@@ -582,11 +609,13 @@ def downgrade() -> None:
     op.drop_table("outbox_messages")
     op.drop_index(op.f("ix_logos_business_id"), table_name="logos")
     op.drop_table("logos")
+    op.drop_table("import_progress")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_clients_business_id_revision"), table_name="clients")
     op.drop_index(op.f("ix_clients_business_id_phone_e164"), table_name="clients")
     op.drop_index(op.f("ix_clients_business_id_email"), table_name="clients")
     op.drop_table("clients")
+    op.drop_table("calendar_feeds")
     op.drop_index(op.f("ix_booking_slugs_business_id"), table_name="booking_slugs")
     op.drop_table("booking_slugs")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")

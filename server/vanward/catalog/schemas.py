@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from vanward.catalog.add_ons import MAX_ADD_ON_COUNT, AddOn, AddOnInput
 from vanward.schemas import (
@@ -16,7 +16,17 @@ from vanward.schemas import (
 
 DurationMinutes = Annotated[int, Field(ge=1, le=24 * 60)]
 BufferMinutes = Annotated[int, Field(ge=0, le=8 * 60)]
-AddOnInputs = Annotated[tuple[AddOnInput, ...], Field(max_length=MAX_ADD_ON_COUNT)]
+
+
+def validate_unique_ids(add_ons: tuple[AddOnInput, ...]) -> tuple[AddOnInput, ...]:
+    if len({add_on.id for add_on in add_ons}) < len(add_ons):
+        raise ValueError("add-on ids must be unique")
+    return add_ons
+
+
+AddOnInputs = Annotated[
+    tuple[AddOnInput, ...], Field(max_length=MAX_ADD_ON_COUNT), AfterValidator(validate_unique_ids)
+]
 
 
 class ServiceCreate(ApiModel):

@@ -1,8 +1,18 @@
+from typing import Annotated
+
+from fastapi import Query
+
 from vanward.auth.dependencies import CurrentBusiness
 from vanward.businesses.tenancy import get_owned, select_owned
-from vanward.clients import editing
+from vanward.clients import editing, history
 from vanward.clients.models import Client
-from vanward.clients.schemas import ClientCreate, ClientPatch, ClientResponse
+from vanward.clients.schemas import (
+    ClientCreate,
+    ClientJobPage,
+    ClientPatch,
+    ClientResponse,
+    ClientSummary,
+)
 from vanward.schemas import Id, ItemList
 from vanward.web.dependencies import Context, DatabaseSession
 from vanward.web.routing import create_router
@@ -43,3 +53,23 @@ def delete_client(
     client_id: Id, business: CurrentBusiness, session: DatabaseSession, confirm: bool = False
 ) -> None:
     editing.delete_client(session, business, client_id, is_confirmed=confirm)
+
+
+@router.get("/clients/{client_id}/summary")
+def get_client_summary(
+    client_id: Id, business: CurrentBusiness, session: DatabaseSession
+) -> ClientSummary:
+    client = get_owned(session, Client, business, client_id)
+    return history.summarize_client(session, business, client)
+
+
+@router.get("/clients/{client_id}/jobs")
+def list_client_jobs(
+    client_id: Id,
+    business: CurrentBusiness,
+    session: DatabaseSession,
+    cursor: Id | None = None,
+    limit: Annotated[int, Query(ge=1, le=200)] = 50,
+) -> ClientJobPage:
+    client = get_owned(session, Client, business, client_id)
+    return history.get_job_page(session, business, client, cursor, limit)

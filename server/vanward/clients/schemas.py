@@ -1,6 +1,7 @@
 from datetime import datetime
 
 from vanward.geo.schemas import Address
+from vanward.jobs.schemas import JobResponse
 from vanward.schemas import ApiModel, Id, LongText, Name, PatchModel, ShortText, declare_omittable
 
 
@@ -34,3 +35,15 @@ class ClientResponse(ApiModel):
     address: Address | None
     notes: str
     created_at: datetime
+
+
+class ClientSummary(ApiModel):
+    # Canceled jobs are not counted.
+    job_count: int
+    # Tips included, less refunds.
+    total_paid_cents: int
+
+
+class ClientJobPage(ApiModel):
+    items: list[JobResponse]
+    next_cursor: str | None

@@ -28,3 +28,7 @@ class Address(ApiModel):
     @property
     def point(self) -> Point:
         return Point(self.lat, self.lng)
+
+    @property
+    def full_text(self) -> str:
+        return ", ".join(filter(None, (self.text, self.unit, self.locality)))
