@@ -1,3 +1,5 @@
+export * from './address/AddressField';
+export * from './address/addressInput';
 export * from './AppText';
 export * from './Avatar';
 export * from './Banner';

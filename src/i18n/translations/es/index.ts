@@ -1,3 +1,4 @@
+export { default as address } from './address.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
 export { default as upgrade } from './upgrade.json';

@@ -1,0 +1,151 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { SelectField } from '../SelectField';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
+import {
+  findAddressError,
+  isApproximate,
+  toAddress,
+  toAddressInput,
+  type AddressInput,
+  type AddressSuggestion,
+} from './addressInput';
+import { AddressSearch } from './AddressSearch';
+
+const MAX_UNIT_LENGTH = 60;
+
+interface AddressFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, AddressInput>;
+  label: string;
+  /** Use `sheet` low in a form, where the keyboard would cover inline suggestions. */
+  variant?: 'inline' | 'sheet';
+  isOptional?: boolean;
+  isLabelHidden?: boolean;
+  hint?: string;
+  autoFocus?: boolean;
+  onSelect?: (suggestion: AddressSuggestion) => void;
+}
+
+/** An address search bound to a react-hook-form form. Text without a chosen match is invalid. */
+export const AddressField = <Values extends FieldValues>({
+  control,
+  name,
+  label,
+  variant = 'inline',
+  isOptional = false,
+  isLabelHidden,
+  hint,
+  autoFocus,
+  onSelect,
+}: AddressFieldProps<Values>) => {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: {
+      validate: (value: AddressInput) => {
+        const errorKey = findAddressError(value, isOptional);
+        return errorKey ? t(`address.${errorKey}`) : true;
+      },
+    },
+  });
+  const input: AddressInput = field.value;
+  const { address } = input;
+  const error = fieldState.error?.message;
+
+  const addressDetails = [
+    address?.locality,
+    address && isApproximate(address) && t('address.approximateLocation'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const hasUnchosenText = findAddressError(input, true) !== null;
+
+  const searchProps = {
+    label,
+    input,
+    onChangeQuery: (query: string) => field.onChange({ query, address: null }),
+    onSelect: (suggestion: AddressSuggestion) => {
+      Keyboard.dismiss();
+      setIsSheetOpen(false);
+      field.onChange(toAddressInput(toAddress(suggestion)));
+      onSelect?.(suggestion);
+    },
+  };
+
+  return (
+    <View style={styles.stack}>
+      {variant === 'inline' ? (
+        <AddressSearch
+          {...searchProps}
+          inputRef={field.ref}
+          isLabelHidden={isLabelHidden}
+          autoFocus={autoFocus}
+          hint={addressDetails || (hasUnchosenText ? undefined : hint)}
+          error={error}
+        />
+      ) : (
+        <SelectField
+          label={label}
+          icon="map-marker-outline"
+          value={input.query}
+          placeholder={t('address.placeholder')}
+          hint={
+            hasUnchosenText ? t('address.notChosenYet') : addressDetails || hint
+          }
+          error={error}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {address && (
+        <TextField
+          label={t('address.unit')}
+          value={address.unit ?? ''}
+          maxLength={MAX_UNIT_LENGTH}
+          autoCorrect={false}
+          textContentType="streetAddressLine2"
+          returnKeyType="done"
+          onChangeText={unit =>
+            field.onChange(toAddressInput({ ...address, unit: unit || null }))
+          }
+        />
+      )}
+      <Sheet
+        isFullHeight
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={label}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.sheetContent}
+        >
+          <AddressSearch
+            {...searchProps}
+            isLabelHidden
+            autoFocus
+            hint={addressDetails}
+          />
+        </BottomSheetScrollView>
+      </Sheet>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  sheetContent: { padding: spacing.gutter, paddingTop: spacing.xs },
+});
