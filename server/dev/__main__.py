@@ -8,6 +8,7 @@ import uvicorn
 from dev.app import create_dev_app, create_dev_settings
 from dev.clock import AdjustableClock
 from dev.databases import create_database_if_missing, get_dev_database_url
+from dev.fake_tables import create_fake_tables
 from dev.fakes import Fakes
 from dev.regions import import_bundled_region_if_missing
 from vanward.migrate import upgrade_database
@@ -22,6 +23,7 @@ def run_dev_server(
     create_database_if_missing(database_url)
     typer.echo("Applying migrations")
     upgrade_database(database_url)
+    create_fake_tables(database_url)
 
     settings = create_dev_settings(database_url, public_url or f"http://localhost:{port}")
     app = create_dev_app(settings, Fakes(AdjustableClock()))

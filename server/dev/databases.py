@@ -8,6 +8,7 @@ import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
+from dev.fake_tables import create_fake_tables
 from vanward.database import CONNECT_TIMEOUT_SECONDS
 from vanward.migrate import upgrade_database
 
@@ -62,6 +63,7 @@ def create_temporary_database(purpose: str) -> Iterator[str]:
     create_database_if_missing(database_url)
     try:
         upgrade_database(database_url)
+        create_fake_tables(database_url)
         yield database_url
     finally:
         drop_database(database_url)

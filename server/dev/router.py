@@ -4,11 +4,7 @@ from datetime import datetime
 
 from dev.fake_messaging import SentMessage
 from dev.fakes import CurrentFakes
-from vanward.auth.dependencies import CurrentBusiness
-from vanward.businesses.locking import lock_business
-from vanward.businesses.models import Plan
 from vanward.schemas import ApiModel, Instant, ItemList
-from vanward.web.dependencies import DatabaseSession
 from vanward.web.routing import create_router
 
 router = create_router("dev")
@@ -20,10 +16,6 @@ class ClockRequest(ApiModel):
 
 class ClockResponse(ApiModel):
     now: datetime
-
-
-class PlanRequest(ApiModel):
-    plan: Plan
 
 
 @router.get("/dev/messages")
@@ -41,8 +33,3 @@ def get_clock(fakes: CurrentFakes) -> ClockResponse:
 def set_clock(body: ClockRequest, fakes: CurrentFakes) -> ClockResponse:
     fakes.clock.set_time(body.now)
     return ClockResponse(now=fakes.clock())
-
-
-@router.put("/dev/plan", status_code=204)
-def set_plan(body: PlanRequest, business: CurrentBusiness, session: DatabaseSession) -> None:
-    lock_business(session, business.id).plan = body.plan

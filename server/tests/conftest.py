@@ -56,6 +56,7 @@ def app(settings, fakes, route_planner):
         connection.execute(text("DELETE FROM users; DELETE FROM sign_in_codes"))
         connection.execute(text("DELETE FROM rate_limit_counters; DELETE FROM sms_opt_outs"))
     app.state.context.engine.dispose()
+    app.state.fakes_engine.dispose()
 
 
 @pytest.fixture

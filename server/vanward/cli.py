@@ -8,11 +8,13 @@ import typer
 import uvicorn
 
 from vanward.app import create_api
+from vanward.billing.commands import plan_commands
 from vanward.migrate import upgrade_database
 from vanward.regions.commands import region_commands
 from vanward.settings import DatabaseSettings, Settings, load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(plan_commands)
 cli.add_typer(region_commands)
 
 

@@ -36,8 +36,11 @@ class ErrorCode(StrEnum):
     SLUG_TAKEN = "slug_taken"
 
     # Plans
+    BILLING_UNAVAILABLE = "billing_unavailable"
     PLAN_LIMIT_REACHED = "plan_limit_reached"
     PRO_PLAN_REQUIRED = "pro_plan_required"
+    PURCHASE_DECLINED = "purchase_declined"
+    STORE_UNAVAILABLE = "store_unavailable"
 
     # Addresses
     ADDRESS_NOT_FOUND = "address_not_found"
@@ -71,7 +74,16 @@ class ErrorCode(StrEnum):
     SLOT_UNAVAILABLE = "slot_unavailable"
 
     # Payments
+    AMOUNT_OUT_OF_RANGE = "amount_out_of_range"
+    CARD_PAYMENTS_UNAVAILABLE = "card_payments_unavailable"
+    JOB_ALREADY_PAID = "job_already_paid"
+    JOB_NOT_CHARGEABLE = "job_not_chargeable"
+    PAYMENT_NOT_FOUND = "payment_not_found"
+    PAYMENT_STATE_CHANGED = "payment_state_changed"
     PAYOUTS_NOT_ENABLED = "payouts_not_enabled"
+    PROVIDER_UNAVAILABLE = "provider_unavailable"
+    RECIPIENT_MISSING = "recipient_missing"
+    REFUND_EXCEEDS_PAYMENT = "refund_exceeds_payment"
 
 
 class ErrorResponse(ApiModel):

@@ -27,6 +27,8 @@ def create_gateways(settings: Settings) -> Gateways:
         mail=SmtpMailGateway(settings.smtp_url, settings.mail_from),
         sms=create_sms_gateway(settings),
         push=settings.push_gateway() if settings.push_gateway else None,
+        payments=settings.payment_provider() if settings.payment_provider else None,
+        billing=settings.billing_gateway() if settings.billing_gateway else None,
     )
 
 

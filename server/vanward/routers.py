@@ -1,13 +1,16 @@
 import vanward.auth.router
+import vanward.billing.router
 import vanward.businesses.router
 import vanward.catalog.router
 import vanward.clients.importing.router
 import vanward.clients.router
+import vanward.exports.router
 import vanward.geo.geocoding.router
 import vanward.geo.tiles.router
 import vanward.jobs.router
-import vanward.exports.router
 import vanward.messaging.router
+import vanward.payments.pages
+import vanward.payments.router
 import vanward.sync.router
 import vanward.web.health
 import vanward.web.logo_thumbnails
@@ -15,6 +18,7 @@ import vanward.web.logo_thumbnails
 ROUTERS = [
     vanward.auth.router.code_router,
     vanward.auth.router.router,
+    vanward.billing.router.router,
     vanward.businesses.router.router,
     vanward.catalog.router.router,
     vanward.clients.importing.router.progress_router,
@@ -26,6 +30,10 @@ ROUTERS = [
     vanward.geo.geocoding.router.router,
     vanward.exports.router.download_router,
     vanward.exports.router.router,
+    vanward.payments.pages.provider_router,
+    vanward.payments.pages.router,
+    vanward.payments.router.provider_router,
+    vanward.payments.router.router,
     vanward.sync.router.router,
     vanward.web.health.router,
     vanward.web.logo_thumbnails.router,

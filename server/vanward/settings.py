@@ -72,6 +72,8 @@ class Settings(DatabaseSettings, RateLimitSettings):
     sms_reply_token: SecretStr | None = None
 
     push_gateway: AdapterFactory | None = None
+    payment_provider: AdapterFactory | None = None
+    billing_gateway: AdapterFactory | None = None
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

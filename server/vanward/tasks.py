@@ -9,11 +9,14 @@ from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from vanward.auth.cleanup import delete_expired_credentials
+from vanward.billing.plans import poll_entitlements
 from vanward.context import AppContext
 from vanward.geo.geocoding.lookup import preload_address_indexes
 from vanward.messaging.delivery import deliver_due_messages
 from vanward.messaging.models import Channel
 from vanward.messaging.reminders import queue_due_reminders
+from vanward.payments.payouts import poll_payout_accounts
+from vanward.payments.reconciliation import expire_charges, poll_charges
 from vanward.rate_limits.counters import delete_expired_counters
 
 Task = Callable[[AppContext], None]
@@ -24,6 +27,10 @@ TASK_INTERVALS: dict[Task, timedelta] = {
     queue_due_reminders: timedelta(seconds=30),
     delete_expired_counters: timedelta(minutes=10),
     preload_address_indexes: timedelta(seconds=2),
+    poll_charges: timedelta(seconds=1),
+    expire_charges: timedelta(seconds=1),
+    poll_payout_accounts: timedelta(minutes=1),
+    poll_entitlements: timedelta(minutes=1),
     delete_expired_credentials: timedelta(minutes=10),
 }
 

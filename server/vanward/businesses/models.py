@@ -1,3 +1,4 @@
+from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from zoneinfo import ZoneInfo
@@ -33,6 +34,13 @@ class PlanStatus(StrEnum):
     CANCELED = "canceled"
 
 
+class PayoutsStatus(StrEnum):
+    NOT_STARTED = "not_started"
+    IN_REVIEW = "in_review"
+    ENABLED = "enabled"
+    FAILED = "failed"
+
+
 class Business(Base):
     __tablename__ = "businesses"
 
@@ -61,14 +69,27 @@ class Business(Base):
 
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
     plan_status: Mapped[PlanStatus] = mapped_column(default=PlanStatus.ACTIVE)
+    plan_renews_at: Mapped[datetime | None]
+    # The operator set the plan with `set-plan`, so the store's entitlement is ignored.
+    is_plan_granted: Mapped[bool] = mapped_column(default=False)
+    next_entitlement_poll_at: Mapped[datetime | None] = mapped_column(index=True)
+    # The services that were active before a downgrade.
+    service_ids_to_restore: Mapped[tuple[str, ...]] = mapped_column(
+        ValidatedJson(tuple[str, ...]), default=()
+    )
 
     currency: Mapped[str] = mapped_column(default="USD")
     is_currency_locked: Mapped[bool] = mapped_column(default=False)
     tax_rate_percent: Mapped[Decimal] = mapped_column(Numeric(7, 4), default=Decimal(0))
     tax_mode: Mapped[TaxMode] = mapped_column(default=TaxMode.ADDED)
     receipt_footer: Mapped[str] = mapped_column(default="")
-    payout_account_id: Mapped[str | None]
-    payouts_enabled: Mapped[bool] = mapped_column(default=False)
+    last_receipt_number: Mapped[int] = mapped_column(default=0)
+    payout_account_id: Mapped[str | None] = mapped_column(index=True)
+    payouts_status: Mapped[PayoutsStatus] = mapped_column(default=PayoutsStatus.NOT_STARTED)
+
+    @property
+    def payouts_enabled(self) -> bool:
+        return self.payouts_status is PayoutsStatus.ENABLED
 
     @property
     def is_pro(self) -> bool:

@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field
 
 from vanward.billing.limits import FREE_JOBS_PER_MONTH, FREE_SERVICE_COUNT
-from vanward.businesses.models import Business, Plan, PlanStatus, SetupState
+from vanward.businesses.models import Business, PayoutsStatus, Plan, PlanStatus, SetupState
 from vanward.context import AppContext
 from vanward.geo.schemas import Address
 from vanward.i18n.translation import Language
@@ -58,6 +58,8 @@ class Capabilities(ApiModel):
 
     sms: bool
     push: bool
+    card_payments: bool
+    billing: bool
 
 
 class BusinessResponse(ApiModel):
@@ -90,6 +92,7 @@ class BusinessResponse(ApiModel):
     receipt_footer: str
     payout_account_id: str | None
     payouts_enabled: bool
+    payouts_status: PayoutsStatus
 
     capabilities: Capabilities
 
@@ -108,5 +111,7 @@ def build_business_response(business: Business, context: AppContext) -> Business
         capabilities=Capabilities(
             sms=gateways.sms is not None,
             push=gateways.push is not None,
+            card_payments=gateways.payments is not None,
+            billing=gateways.billing is not None,
         ),
     )

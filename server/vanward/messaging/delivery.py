@@ -9,6 +9,7 @@ from vanward.context import AppContext, Gateways
 from vanward.messaging.gateways import DeliveryError, Email, PermanentDeliveryError
 from vanward.messaging.models import Channel, MessageStatus, OutboxMessage
 from vanward.messaging.suppression import require_deliverable
+from vanward.payments.messages import record_delivery_outcome
 
 LEASE_DURATION = timedelta(minutes=1)
 FIRST_RETRY_DELAY = timedelta(seconds=5)
@@ -81,5 +82,6 @@ def record_attempt(context: AppContext, claimed: OutboxMessage, status: MessageS
         message = session.get(OutboxMessage, (claimed.business_id, claimed.id))
         if message is None:  # The account was deleted during the attempt.
             return
+        record_delivery_outcome(session, context, message, status)
         message.status = status
         message.next_attempt_at = context.clock() + calculate_retry_delay(message.attempt_count)

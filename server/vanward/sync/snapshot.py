@@ -56,7 +56,10 @@ def read_changes(
     )
     jobs = read_rows(Job, or_(Job.start >= history_start, is_owed))
     time_blocks = read_rows(TimeBlock, TimeBlock.end >= history_start)
-    payments = read_rows(Payment, Payment.created_at >= history_start)
+    payments = read_rows(
+        Payment,
+        or_(Payment.effective_at >= history_start, Payment.last_refunded_at >= history_start),
+    )
     tombstone_query = select_owned(Tombstone, business).where(Tombstone.revision > since)
     tombstones = [] if is_full or is_current else list(session.scalars(tombstone_query))
 
