@@ -105,6 +105,10 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("plan_renews_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_plan_granted", sa.Boolean(), nullable=False),
+        sa.Column("next_entitlement_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("service_ids_to_restore", postgresql.JSONB(), nullable=False),
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("is_currency_locked", sa.Boolean(), nullable=False),
         sa.Column("tax_rate_percent", sa.Numeric(precision=7, scale=4), nullable=False),
@@ -114,8 +118,21 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("receipt_footer", sa.Text(), nullable=False),
+        sa.Column("last_receipt_number", sa.Integer(), nullable=False),
         sa.Column("payout_account_id", sa.Text(), nullable=True),
-        sa.Column("payouts_enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "payouts_status",
+            sa.Enum(
+                "not_started",
+                "in_review",
+                "enabled",
+                "failed",
+                name="payoutsstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["owner_user_id"],
             ["users.id"],
@@ -124,6 +141,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
         sa.UniqueConstraint("owner_user_id", name=op.f("uq_businesses_owner_user_id")),
+    )
+    op.create_index(
+        op.f("ix_businesses_next_entitlement_poll_at"),
+        "businesses",
+        ["next_entitlement_poll_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_businesses_payout_account_id"), "businesses", ["payout_account_id"], unique=False
     )
     op.create_table(
         "map_tiles",
@@ -508,11 +534,12 @@ def upgrade() -> None:
         sa.Column("job_id", sa.Text(), nullable=True),
         sa.Column("client_id", sa.Text(), nullable=True),
         sa.Column("client_name", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.Column("url_token", sa.Text(), nullable=False),
-        sa.Column("amount_cents", sa.Integer(), nullable=False),
-        sa.Column("tip_cents", sa.Integer(), nullable=False),
-        sa.Column("refunded_cents", sa.Integer(), nullable=False),
-        sa.Column("currency", sa.Text(), nullable=False),
         sa.Column(
             "method",
             sa.Enum(
@@ -520,7 +547,6 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("provider_ref", sa.Text(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -536,9 +562,45 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("line_items", postgresql.JSONB(), nullable=False),
+        sa.Column("tax_cents", sa.Integer(), nullable=False),
+        sa.Column("tax_rate_percent", sa.Numeric(precision=7, scale=4), nullable=False),
+        sa.Column(
+            "tax_mode",
+            sa.Enum("added", "included", name="taxmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("tip_cents", sa.Integer(), nullable=False),
+        sa.Column("allows_client_tip", sa.Boolean(), nullable=False),
+        sa.Column("refunds", postgresql.JSONB(), nullable=False),
+        sa.Column("refunded_cents", sa.Integer(), nullable=False),
+        sa.Column("last_refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_late", sa.Boolean(), nullable=False),
+        sa.Column("overpaid_cents", sa.Integer(), nullable=False),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("was_declined", sa.Boolean(), nullable=False),
+        sa.Column("is_processing", sa.Boolean(), nullable=False),
+        sa.Column("checkout_opened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("receipt_number", sa.Integer(), nullable=True),
+        sa.Column("receipt", postgresql.JSONB(), nullable=True),
+        sa.Column("link_delivery", postgresql.JSONB(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "effective_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("COALESCE(paid_at, created_at)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "refunded_cents BETWEEN 0 AND amount_cents + tip_cents",
+            name=op.f("ck_payments_refund_within_total"),
+        ),
         sa.ForeignKeyConstraint(
             ["business_id", "client_id"],
             ["clients.business_id", "clients.id"],
@@ -556,16 +618,29 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("business_id", "id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("provider_ref", name=op.f("uq_payments_provider_ref")),
         sa.UniqueConstraint("url_token", name=op.f("uq_payments_url_token")),
     )
     op.create_index(
-        op.f("ix_payments_business_id_client_id"),
+        op.f("ix_payments_business_id_client_id_effective_at"),
         "payments",
-        ["business_id", "client_id"],
+        ["business_id", "client_id", "effective_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_business_id_effective_at_id"),
+        "payments",
+        ["business_id", "effective_at", "id"],
         unique=False,
     )
     op.create_index(
         op.f("ix_payments_business_id_job_id"), "payments", ["business_id", "job_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payments_business_id_last_refunded_at"),
+        "payments",
+        ["business_id", "last_refunded_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_payments_business_id_paid_at"),
@@ -579,13 +654,51 @@ def upgrade() -> None:
         ["business_id", "revision"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_payments_expires_at"),
+        "payments",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_payments_next_poll_at"),
+        "payments",
+        ["next_poll_at"],
+        unique=False,
+        postgresql_where=sa.text("next_poll_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_payments_pending_job",
+        "payments",
+        ["business_id", "job_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "uq_payments_pending_job",
+        table_name="payments",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(
+        op.f("ix_payments_next_poll_at"),
+        table_name="payments",
+        postgresql_where=sa.text("next_poll_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_payments_expires_at"),
+        table_name="payments",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.drop_index(op.f("ix_payments_business_id_revision"), table_name="payments")
     op.drop_index(op.f("ix_payments_business_id_paid_at"), table_name="payments")
+    op.drop_index(op.f("ix_payments_business_id_last_refunded_at"), table_name="payments")
     op.drop_index(op.f("ix_payments_business_id_job_id"), table_name="payments")
-    op.drop_index(op.f("ix_payments_business_id_client_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_business_id_effective_at_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_business_id_client_id_effective_at"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(
         op.f("ix_jobs_start"), table_name="jobs", postgresql_where=sa.text("status = 'scheduled'")
@@ -624,6 +737,8 @@ def downgrade() -> None:
     op.drop_table("region_localities")
     op.drop_index(op.f("ix_map_tiles_region_id"), table_name="map_tiles")
     op.drop_table("map_tiles")
+    op.drop_index(op.f("ix_businesses_payout_account_id"), table_name="businesses")
+    op.drop_index(op.f("ix_businesses_next_entitlement_poll_at"), table_name="businesses")
     op.drop_table("businesses")
     op.drop_table("users")
     op.drop_table("sms_opt_outs")

@@ -17,6 +17,7 @@ from vanward.jobs.schedule_change import (
 )
 from vanward.jobs.schedule_queries import get_base_point
 from vanward.jobs.schemas import JobPatch, SeriesScope
+from vanward.payments.job_balance import get_charge_terms, void_job_charge
 from vanward.payments.models import Payment
 from vanward.scheduling.schedule import Stop
 from vanward.scheduling.travel_times import TravelTimes
@@ -66,8 +67,11 @@ def apply_edits(
     if schedule_change and not allow_conflict:
         schedule_change.refuse_conflicts()
     for job, changes in changes_by_job.items():
+        previous_terms = get_charge_terms(job)
         for name, value in changes.items():
             setattr(job, name, value)
+        if get_charge_terms(job) != previous_terms:
+            void_job_charge(session, job)
     if schedule_change:
         schedule_change.store_drives(session, business, rescheduled_jobs)
 

@@ -130,6 +130,6 @@ def cancel_charge(
     if payment.paid_at:
         raise create_state_error(payment, "cancel")
     if payment.status is PaymentStatus.PENDING:
-        close_charge(payment, PaymentStatus.CANCELED, context.clock())
+        close_charge(payment, PaymentStatus.CANCELED)
         recalculate_payment_job(session, payment)
     return payment

@@ -13,7 +13,7 @@ from vanward.context import AppContext
 from vanward.errors import ConflictError, ErrorCode
 from vanward.jobs.models import Job, JobStatus
 from vanward.payments.amounts import itemize_amount, itemize_job, validate_total
-from vanward.payments.job_balance import list_job_payments, void_job_charge
+from vanward.payments.job_balance import close_charge, find_pending_charge, list_job_payments
 from vanward.payments.models import Payment, PaymentStatus
 from vanward.payments.schemas import PaymentCreate
 
@@ -82,7 +82,9 @@ def insert_payment(session: Session, business: Business, payment: Payment) -> No
     """Add `payment` in place of its job's pending charge. The caller holds the business lock."""
     if payment.job_id:
         job = get_owned(session, Job, business, payment.job_id)
-        void_job_charge(session, job, payment.created_at)
+        if charge := find_pending_charge(session, job):
+            is_expired = charge.get_status(payment.created_at) is PaymentStatus.EXPIRED
+            close_charge(charge, PaymentStatus.EXPIRED if is_expired else PaymentStatus.CANCELED)
     business.is_currency_locked = True
     session.add(payment)
     session.flush()

@@ -1,7 +1,6 @@
 """Derives a job's payment state from its payments. Callers hold the business lock."""
 
 from collections.abc import Sequence
-from datetime import datetime
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -27,17 +26,21 @@ def get_payment_job(session: Session, payment: Payment) -> Job | None:
     return session.get_one(Job, (payment.business_id, payment.job_id)) if payment.job_id else None
 
 
-def close_charge(payment: Payment, status: PaymentStatus, now: datetime) -> None:
-    """End a pending charge. The polling task then cancels it at the provider."""
+def get_charge_terms(job: Job) -> tuple[int, str | None, bool]:
+    """Return the values of `job` that a pending charge depends on."""
+    return job.total_cents, job.client_id, job.status is JobStatus.CANCELED
+
+
+def close_charge(payment: Payment, status: PaymentStatus) -> None:
+    """End a pending charge. Its poll becomes due, which cancels it at the provider."""
     payment.status = status
-    payment.next_poll_at = now
+    payment.next_poll_at = payment.created_at
 
 
-def void_job_charge(session: Session, job: Job, now: datetime) -> None:
+def void_job_charge(session: Session, job: Job) -> None:
     """Void the job's pending charge, if it has one, and recalculate the job's payment state."""
     if charge := find_pending_charge(session, job):
-        is_expired = charge.get_status(now) is PaymentStatus.EXPIRED
-        close_charge(charge, PaymentStatus.EXPIRED if is_expired else PaymentStatus.CANCELED, now)
+        close_charge(charge, PaymentStatus.CANCELED)
     recalculate_job_balance(session, job)
 
 

@@ -110,6 +110,6 @@ def expire_charges(context: AppContext) -> None:
         for payment in session.scalars(query).all():
             lock_business(session, payment.business_id)
             if payment.status is PaymentStatus.PENDING:
-                close_charge(payment, PaymentStatus.EXPIRED, now)
+                close_charge(payment, PaymentStatus.EXPIRED)
                 recalculate_payment_job(session, payment)
             session.commit()
