@@ -9,9 +9,10 @@ from fastapi.middleware.gzip import GZipMiddleware
 from vanward.clock import Clock
 from vanward.context import AppContext, Gateways
 from vanward.database import create_database_engine, create_session_factory
-from vanward.geo.travel import RoutePlanner, StraightLinePlanner
+from vanward.geo.travel import RoutePlanner
 from vanward.regions.registry import RegionRegistry
 from vanward.routers import ROUTERS
+from vanward.routing.planner import RoadPlanner
 from vanward.settings import Settings
 from vanward.sync.live import RevisionBroadcaster
 from vanward.tasks import create_scheduler
@@ -80,6 +81,6 @@ def create_app(
         engine=engine,
         session_factory=session_factory,
         regions=regions,
-        route_planner=route_planner or StraightLinePlanner(),
+        route_planner=route_planner or RoadPlanner(regions),
     )
     return app

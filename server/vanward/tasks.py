@@ -18,6 +18,7 @@ from vanward.messaging.reminders import queue_due_reminders
 from vanward.payments.payouts import poll_payout_accounts
 from vanward.payments.reconciliation import expire_charges, poll_charges
 from vanward.rate_limits.counters import delete_expired_counters
+from vanward.routing.preloading import prepare_route_planner
 
 Task = Callable[[AppContext], None]
 
@@ -31,6 +32,7 @@ TASK_INTERVALS: dict[Task, timedelta] = {
     expire_charges: timedelta(seconds=1),
     poll_payout_accounts: timedelta(minutes=1),
     poll_entitlements: timedelta(minutes=1),
+    prepare_route_planner: timedelta(seconds=1),
     delete_expired_credentials: timedelta(minutes=10),
 }
 

@@ -200,6 +200,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("region_id", "position", name=op.f("pk_region_streets")),
     )
     op.create_table(
+        "road_graph_chunks",
+        sa.Column("region_id", sa.Text(), nullable=False),
+        sa.Column("chunk_index", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["region_id"],
+            ["regions.id"],
+            name=op.f("fk_road_graph_chunks_region_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("region_id", "chunk_index", name=op.f("pk_road_graph_chunks")),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -733,6 +746,7 @@ def downgrade() -> None:
     op.drop_table("booking_slugs")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_table("road_graph_chunks")
     op.drop_table("region_streets")
     op.drop_table("region_localities")
     op.drop_index(op.f("ix_map_tiles_region_id"), table_name="map_tiles")

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from dev.clock import AdjustableClock
-from vanward.geo.travel import Point
+from vanward.geo.travel import Point, Route
 
 NEW_YORK = ZoneInfo("America/New_York")
 MONDAY = "2027-06-07"
@@ -41,8 +41,12 @@ class FixedLeg:
     def distance_meters(self):
         return self.minutes * 500
 
-    def get_duration_seconds(self, depart_at):
+    @property
+    def free_flow_seconds(self):
         return self.minutes * 60
+
+    def get_duration_seconds(self, depart_at):
+        return self.free_flow_seconds
 
 
 class FixedRoutePlanner:
@@ -60,6 +64,13 @@ class FixedRoutePlanner:
 
     def find_legs(self, pairs):
         return {pair: FixedLeg(self.get_minutes(*pair), self.is_estimated) for pair in pairs}
+
+    def find_route(self, origin, destination):
+        leg = FixedLeg(self.get_minutes(origin, destination), self.is_estimated)
+        return Route(leg, [origin, destination])
+
+    def prepare(self):
+        pass
 
     def get_minutes(self, origin, destination):
         if origin == destination:

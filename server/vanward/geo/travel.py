@@ -26,15 +26,29 @@ class Leg(Protocol):
     def distance_meters(self) -> float: ...
 
     @property
+    def free_flow_seconds(self) -> float: ...
+
+    @property
     def is_estimated(self) -> bool: ...
 
     def get_duration_seconds(self, depart_at: datetime) -> float:
         """Return the duration in the traffic that is typical at `depart_at`."""
 
 
+class Route(NamedTuple):
+    leg: Leg
+    line: list[Point]
+
+
 class RoutePlanner(Protocol):
     def find_legs(self, pairs: Iterable[PointPair]) -> dict[PointPair, Leg]:
         """Return a leg for every pair. A pair without a route gets an EstimatedLeg."""
+
+    def find_route(self, origin: Point, destination: Point) -> Route:
+        """Return the leg that `find_legs` would, with its geometry."""
+
+    def prepare(self) -> None:
+        """Do any slow loading now, instead of during a request."""
 
 
 def calculate_distance_meters(origin: Point, destination: Point) -> float:
@@ -58,12 +72,20 @@ class EstimatedLeg:
     def is_estimated(self) -> bool:
         return self.distance_meters > 0
 
-    def get_duration_seconds(self, depart_at: datetime) -> float:
+    @property
+    def free_flow_seconds(self) -> float:
         return self.distance_meters / FALLBACK_SPEED_METERS_PER_SECOND
+
+    def get_duration_seconds(self, depart_at: datetime) -> float:
+        return self.free_flow_seconds
 
 
 def estimate_leg(origin: Point, destination: Point) -> EstimatedLeg:
     return EstimatedLeg(calculate_distance_meters(origin, destination))
+
+
+def estimate_route(origin: Point, destination: Point) -> Route:
+    return Route(estimate_leg(origin, destination), [origin, destination])
 
 
 class StraightLinePlanner:

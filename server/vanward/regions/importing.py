@@ -17,6 +17,7 @@ from vanward.geo.tiles.importing import import_tiles
 from vanward.regions.errors import RegionImportError
 from vanward.regions.extracts import read_extract_bounds
 from vanward.regions.models import Region
+from vanward.routing.storage import import_road_graph
 
 
 class ImportStep(NamedTuple):
@@ -26,6 +27,7 @@ class ImportStep(NamedTuple):
 
 
 IMPORT_STEPS: list[ImportStep] = [
+    ImportStep("Building the road graph", import_road_graph),
     ImportStep("Drawing map tiles", import_tiles),
     ImportStep("Indexing addresses", import_addresses),
 ]
