@@ -11,6 +11,7 @@ import {
 } from '../store/hooks';
 import { resumeApp } from '../store/resumeApp';
 import { tokenRejected } from '../store/sessionSlice';
+import { useLeaveAlerts } from './useLeaveAlerts';
 
 /** iOS reports `inactive` during system prompts and the app switcher; that is still foreground. */
 const useIsForeground = (): boolean => {
@@ -58,7 +59,7 @@ const useSyncRetry = (isEnabled: boolean) => {
   }, [isEnabled, failureCount, dispatch]);
 };
 
-/** Keeps the store in step with the server. Call it once, at the root. */
+/** Keeps the store and the leave alerts in step with the server. Call it once, at the root. */
 export const useBackgroundWork = (): void => {
   const dispatch = useAppDispatch();
   const isForeground = useIsForeground();
@@ -77,4 +78,5 @@ export const useBackgroundWork = (): void => {
 
   useLiveUpdates(isActive && isConnected);
   useSyncRetry(isActive && isConnected);
+  useLeaveAlerts();
 };

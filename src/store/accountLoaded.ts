@@ -2,6 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 
 import type { Schemas } from '../services/api/models';
 import type { DraftsState } from './draftsSlice';
+import type { Mutation } from './queueSlice';
 import type { RecordsState } from './recordsReducer';
 
 export type Account = Schemas['SessionResponse'];
@@ -9,6 +10,7 @@ export type Account = Schemas['SessionResponse'];
 /** The state that belongs to one user and is stored under that user's keys. */
 export interface UserState {
   records: RecordsState;
+  queue: Mutation[];
   drafts: DraftsState;
 }
 

@@ -5,6 +5,7 @@ import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { queryApi } from './queryApi';
+import { queueSlice } from './queueSlice';
 import { recordsReducer } from './recordsReducer';
 import { sessionSlice } from './sessionSlice';
 
@@ -14,6 +15,7 @@ export const rootReducer = combineSlices(
   draftsSlice,
   preferencesSlice,
   queryApi,
+  queueSlice,
   sessionSlice,
   { records: recordsReducer },
 );

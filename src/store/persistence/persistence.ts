@@ -8,6 +8,7 @@ import { getChangedCacheEntries, loadCache } from './cache';
 import {
   ACCOUNT_KEY,
   getDraftsKey,
+  getQueueKey,
   getUserPrefix,
   PREFERENCES_KEY,
 } from './storageKeys';
@@ -35,6 +36,9 @@ const getChangedUserEntries = (
   current: UserState,
 ): Record<string, unknown> => ({
   ...getChangedCacheEntries(userId, saved.records, current.records),
+  ...(saved.queue !== current.queue && {
+    [getQueueKey(userId)]: current.queue,
+  }),
   ...(saved.drafts !== current.drafts && {
     [getDraftsKey(userId)]: current.drafts,
   }),
@@ -107,6 +111,7 @@ export const createPersistence = (
     async loadUserState(userId, now) {
       return {
         records: await loadCache(storage, userId, now),
+        queue: await readJson(getQueueKey(userId), []),
         drafts: await readJson(getDraftsKey(userId), emptyDrafts),
       };
     },
