@@ -42,3 +42,5 @@ export * from './TextField';
 export * from './Toast';
 export * from './Touchable';
 export * from './UpgradeSheet';
+export * from './DateTimeFields';
+export * from './MoneyField';

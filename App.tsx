@@ -1,0 +1,65 @@
+import { useLayoutEffect, type PropsWithChildren } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary, ToastHost } from './src/components';
+import { useBackgroundWork } from './src/hooks/useBackgroundWork';
+import { DeviceServicesContext } from './src/hooks/useDeviceServices';
+import { useLanguage, usePreferences } from './src/hooks/usePreferences';
+import { i18n } from './src/i18n';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { LaunchScreen } from './src/screens/auth/LaunchScreen';
+import type { DeviceServices } from './src/services/deviceServices';
+import type { ThemePreference } from './src/store/preferencesSlice';
+import { StoreProvider } from './src/store/StoreProvider';
+import { darkTheme, lightTheme, ThemeContext } from './src/theme';
+
+const ThemeProvider = ({
+  preference,
+  children,
+}: PropsWithChildren<{ preference: ThemePreference }>) => {
+  const systemScheme = useColorScheme();
+  const isDark =
+    (preference === 'system' ? systemScheme : preference) === 'dark';
+  return (
+    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+};
+
+const LoadedApp = () => {
+  const { theme } = usePreferences();
+  const language = useLanguage();
+
+  useLayoutEffect(() => {
+    i18n.changeLanguage(language);
+  }, [language]);
+  useBackgroundWork();
+
+  return (
+    <ThemeProvider preference={theme}>
+      <RootNavigator />
+      <ToastHost />
+    </ThemeProvider>
+  );
+};
+
+export const App = ({ services }: { services: DeviceServices }) => (
+  <DeviceServicesContext value={services}>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={services.initialSafeAreaMetrics}>
+        {/* The launch and crash screens cannot read the stored theme. */}
+        <ThemeProvider preference="system">
+          <ErrorBoundary>
+            <StoreProvider fallback={<LaunchScreen />}>
+              <LoadedApp />
+            </StoreProvider>
+          </ErrorBoundary>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  </DeviceServicesContext>
+);

@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+
+const DEFAULT_SETTINGS = {
+  width: 390,
+  height: 844,
+  insetTop: 47,
+  insetBottom: 24,
+  colorScheme: 'light' as 'light' | 'dark',
+  isTextLarge: false,
+  languageTag: 'en-US',
+};
+
+type Settings = typeof DEFAULT_SETTINGS;
+
+const VARIANTS: Record<string, Partial<Settings>> = {
+  light: {},
+  dark: { colorScheme: 'dark' },
+  small: { width: 320, height: 568, insetTop: 20, insetBottom: 0 },
+  large: { isTextLarge: true },
+  spanish: { languageTag: 'es-UY' },
+};
+
+const selectedVariants =
+  process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
+
+const applySettings = async (page: Page, settings: Settings) => {
+  await page.setViewportSize({
+    width: settings.width,
+    height: settings.height,
+  });
+  await page.emulateMedia({ colorScheme: settings.colorScheme });
+  await page.evaluate(({ insetTop, insetBottom, isTextLarge, languageTag }) => {
+    const { style, classList } = document.documentElement;
+    style.setProperty('--inset-top', `${insetTop}px`);
+    style.setProperty('--inset-bottom', `${insetBottom}px`);
+    classList.toggle('large-text', isTextLarge);
+    // Public pages have no simulated phone.
+    window.device?.updateState({ languageTag });
+    return document.fonts.ready;
+  }, settings);
+};
+
+/** Retakes the picture until two in a row are equal, so that layout and map tiles have settled. */
+const saveStableScreenshot = async (page: Page, path: string) => {
+  const MAX_ATTEMPTS = 8;
+  const ATTEMPT_INTERVAL_MS = 150;
+  let previousImage: Buffer | undefined;
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+    await page.waitForTimeout(ATTEMPT_INTERVAL_MS);
+    const image = await page.screenshot({ path, animations: 'disabled' });
+    if (previousImage?.equals(image)) {
+      return;
+    }
+    previousImage = image;
+  }
+};
+
+/**
+ * Saves the current screen as `screenshots/NAME.VARIANT.png` for each selected variant.
+ * A `height` shows more of a long screen.
+ */
+export const captureScreen = async (
+  page: Page,
+  name: string,
+  options: { height?: number } = {},
+) => {
+  for (const variant of selectedVariants) {
+    if (!VARIANTS[variant]) {
+      throw new Error(
+        `VARIANTS must be among ${Object.keys(VARIANTS)}, not ${variant}`,
+      );
+    }
+    await applySettings(page, {
+      ...DEFAULT_SETTINGS,
+      ...options,
+      ...VARIANTS[variant],
+    });
+    await saveStableScreenshot(
+      page,
+      `${OUTPUT_DIRECTORY}/${name}.${variant}.png`,
+    );
+  }
+  await applySettings(page, DEFAULT_SETTINGS);
+};

@@ -1,0 +1,19 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export const TabNavigator = () => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    {/* Order: Home, Calendar, Clients, Earnings, Settings */}
+    <Tab.Screen name="Settings" component={SettingsScreen} />
+  </Tab.Navigator>
+);
