@@ -11,6 +11,7 @@ import vanward.jobs.router
 import vanward.messaging.router
 import vanward.payments.pages
 import vanward.payments.router
+import vanward.planning.router
 import vanward.routing.router
 import vanward.sync.router
 import vanward.web.health
@@ -36,6 +37,7 @@ ROUTERS = [
     vanward.payments.router.provider_router,
     vanward.payments.router.router,
     vanward.routing.router.router,
+    vanward.planning.router.router,
     vanward.sync.router.router,
     vanward.web.health.router,
     vanward.web.logo_thumbnails.router,

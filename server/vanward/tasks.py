@@ -12,6 +12,11 @@ from vanward.auth.cleanup import delete_expired_credentials
 from vanward.billing.plans import poll_entitlements
 from vanward.context import AppContext
 from vanward.geo.geocoding.lookup import preload_address_indexes
+from vanward.jobs.tasks import (
+    learn_travel_factors,
+    refresh_imminent_drives,
+    replace_estimated_drives,
+)
 from vanward.messaging.delivery import deliver_due_messages
 from vanward.messaging.models import Channel
 from vanward.messaging.reminders import queue_due_reminders
@@ -26,6 +31,9 @@ TASK_INTERVALS: dict[Task, timedelta] = {
     # One task for each channel, so that a stalled gateway delays no other.
     **{partial(deliver_due_messages, channel=channel): timedelta(seconds=1) for channel in Channel},
     queue_due_reminders: timedelta(seconds=30),
+    refresh_imminent_drives: timedelta(minutes=1),
+    replace_estimated_drives: timedelta(minutes=10),
+    learn_travel_factors: timedelta(seconds=30),
     delete_expired_counters: timedelta(minutes=10),
     preload_address_indexes: timedelta(seconds=2),
     poll_charges: timedelta(seconds=1),

@@ -9,6 +9,8 @@ from vanward.businesses.schemas import BusinessPatch
 from vanward.businesses.slugs import assign_default_slug, change_slug
 from vanward.context import AppContext
 from vanward.errors import ConflictError, ErrorCode
+from vanward.jobs.schedule_change import create_travel_times
+from vanward.jobs.travel_refresh import route_upcoming_jobs, store_upcoming_drives
 
 
 def update_business(
@@ -17,6 +19,9 @@ def update_business(
     changes = patch.get_changes()
     if patch.base_address and (region := context.regions.find_region(patch.base_address.point)):
         changes["country"] = region.country
+    travel = create_travel_times(context, business)
+    if patch.base_address:
+        route_upcoming_jobs(session, business, travel, patch.base_address.point, context.clock())
     lock_business(session, business.id)
 
     if patch.booking_enabled or "slug" in changes:
@@ -31,6 +36,8 @@ def update_business(
     for name, value in changes.items():
         setattr(business, name, value)
     advance_setup(business)
+    if patch.base_address or patch.timezone:
+        store_upcoming_drives(session, business, travel, context.clock())
 
 
 def advance_setup(business: Business) -> None:
