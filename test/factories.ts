@@ -4,6 +4,7 @@ import type {
   Business,
   Client,
   Job,
+  Payment,
   Service,
   SyncResponse,
 } from '../src/services/api/models';
@@ -56,7 +57,8 @@ export const buildBusiness = (overrides: Partial<Business> = {}): Business => ({
   receiptFooter: '',
   payoutAccountId: 'account-1',
   payoutsEnabled: true,
-  capabilities: { sms: true, push: true },
+  payoutsStatus: 'enabled',
+  capabilities: { sms: true, push: true, cardPayments: true, billing: true },
   ...overrides,
 });
 
@@ -123,6 +125,40 @@ export const buildJob = ({
   totalCents: 18000,
   paidCents: 0,
   paymentState: 'unpaid',
+  ...overrides,
+});
+
+/** By default, the default job paid in full by QR code at 11:00 on Monday. */
+export const buildPayment = (overrides: Partial<Payment> = {}): Payment => ({
+  id: 'payment-1',
+  businessId: BUSINESS_ID,
+  jobId: 'job-1',
+  clientId: 'client-1',
+  clientName: 'Priya Nair',
+  url: 'https://vanward.example/p/token',
+  method: 'qr',
+  status: 'succeeded',
+  providerRef: 'charge-1',
+  wasDeclined: false,
+  isProcessing: false,
+  currency: 'USD',
+  lineItems: [{ name: 'Full detail', amountCents: 18000 }],
+  taxCents: 0,
+  taxRatePercent: 0,
+  taxMode: 'added',
+  amountCents: 18000,
+  tipCents: 0,
+  allowsClientTip: false,
+  totalCents: 18000,
+  refunds: [],
+  refundedCents: 0,
+  overpaidCents: 0,
+  receiptNumber: 1,
+  receipt: null,
+  linkDelivery: null,
+  createdAt: getMondayInstant('11:00'),
+  expiresAt: null,
+  paidAt: getMondayInstant('11:00'),
   ...overrides,
 });
 

@@ -22,6 +22,8 @@ export * from './GradientBackground';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';
+export * from './JobRow';
+export * from './JobStatusBadge';
 export * from './ListRow';
 export * from './ProgressBar';
 export * from './PullToRefresh';
