@@ -4,7 +4,7 @@ const pinColors = {
   onPin: '#FFFFFF',
 };
 
-export const lightMapColors = {
+const lightMapColors = {
   ...pinColors,
   land: '#EEF0F1',
   grid: '#CFD5DC',
@@ -21,7 +21,7 @@ export const lightMapColors = {
 
 export type MapColors = typeof lightMapColors;
 
-export const darkMapColors: MapColors = {
+const darkMapColors: MapColors = {
   ...pinColors,
   land: '#1C2027',
   grid: '#394150',
@@ -35,3 +35,6 @@ export const darkMapColors: MapColors = {
   origin: '#17202C',
   routeCasing: '#111418',
 };
+
+export const getMapColors = (isDark: boolean): MapColors =>
+  isDark ? darkMapColors : lightMapColors;
