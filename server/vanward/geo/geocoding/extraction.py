@@ -4,6 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass, field
 from itertools import pairwise
 from pathlib import Path
+from sys import intern
 from typing import NamedTuple
 
 import numpy as np
@@ -24,10 +25,12 @@ INTERPOLATION_STEPS = {"odd": 2, "even": 2, "all": 1}
 
 
 class AddressTags(NamedTuple):
-    street_name: str | None
+    """A missing tag is an empty string."""
+
+    street_name: str
     numbers: tuple[WrittenNumber, ...]
-    city: str | None
-    postcode: str | None
+    city: str
+    postcode: str
 
 
 class MappedAddress(NamedTuple):
@@ -140,8 +143,9 @@ class AddressExtractor:
         points = read_points(way)
         if step is None or len(points) < len(way.nodes):
             return
+        way_street_name = way.tags.get("addr:street") or ""
         numbered_nodes = [
-            (index, tags._replace(street_name=tags.street_name or way.tags.get("addr:street")))
+            (index, tags._replace(street_name=tags.street_name or way_street_name))
             for index, node in enumerate(way.nodes)
             if (tags := self.interpolation_nodes[node.ref])
         ]
@@ -156,17 +160,20 @@ class AddressExtractor:
             for point, length in zip(section[1:-1], lengths, strict=False):
                 offset = (last.first - first.first) * length / max(lengths[-1], 1)
                 number = WrittenNumber(first.first + round(offset / step) * step, None, "")
-                self.add_address(point, start_tags._replace(numbers=(number,)), True)
+                self.add_address(
+                    point, start_tags._replace(numbers=(number,)), is_interpolated=True
+                )
 
 
 def read_address_tags(tags: TagList) -> AddressTags | None:
     numbers = parse_number_list(tags.get("addr:housenumber") or "")
     if not numbers:
         return None
-    street_name = tags.get("addr:street") or tags.get("addr:place")
+    street_name = tags.get("addr:street") or tags.get("addr:place") or ""
     # Australian addresses name a suburb in place of a city.
-    city = tags.get("addr:city") or tags.get("addr:suburb")
-    return AddressTags(street_name, numbers, city, tags.get("addr:postcode"))
+    city = tags.get("addr:city") or tags.get("addr:suburb") or ""
+    postcode = tags.get("addr:postcode") or ""
+    return AddressTags(intern(street_name), numbers, intern(city), intern(postcode))
 
 
 def read_points(way: Way) -> list[Point]:

@@ -1,6 +1,7 @@
 """Divides the features that share a name into separate streets, by distance and by city."""
 
 from collections import Counter, defaultdict
+from collections.abc import Iterator, Mapping
 
 import numpy as np
 import shapely
@@ -33,6 +34,11 @@ MIN_CITY_SHARE = 0.1
 Coordinates = NDArray[np.float64]
 
 
+def build_all_streets(features_by_name: Mapping[str, NamedFeatures]) -> Iterator[Street]:
+    for name, features in features_by_name.items():
+        yield from build_streets(name, features)
+
+
 def build_streets(name: str, features: NamedFeatures) -> list[Street]:
     address_count = len(features.addresses)
     address_points = np.array([address.point for address in features.addresses]).reshape(-1, 2)
@@ -52,7 +58,7 @@ def build_streets(name: str, features: NamedFeatures) -> list[Street]:
                     name=name,
                     alternative_names=sorted(features.alternative_names),
                     city=city,
-                    postcodes=sorted({item.tags.postcode or "" for item in addresses} - {""}),
+                    postcodes=sorted({item.tags.postcode for item in addresses} - {""}),
                     is_hyphenated=is_hyphenated,
                     houses=build_houses(addresses, is_hyphenated),
                     outline=build_outline(points[road_indexes or indexes]),
@@ -64,12 +70,14 @@ def build_streets(name: str, features: NamedFeatures) -> list[Street]:
 def sample_road(points: list[Point]) -> Coordinates:
     if len(set(points)) == 1:
         return np.array(points)
-    spacing = OUTLINE_SPACING_METERS / METERS_PER_DEGREE
-    return shapely.get_coordinates(shapely.linestrings(points).segmentize(spacing))  # type: ignore[union-attr]
+    line = shapely.LineString(points).segmentize(OUTLINE_SPACING_METERS / METERS_PER_DEGREE)
+    return shapely.get_coordinates(line)
 
 
 def find_clusters(meters: Coordinates) -> list[list[int]]:
     """Return the indexes of each group of points that no gap over MAX_GAP_METERS divides."""
+    if np.hypot(*np.ptp(meters, axis=0)) <= MAX_GAP_METERS:
+        return [list(range(len(meters)))]
     indexes_by_cell = defaultdict(list)
     for index, (row, column) in enumerate((meters // CELL_METERS).tolist()):
         indexes_by_cell[row, column].append(index)
@@ -84,7 +92,7 @@ def find_clusters(meters: Coordinates) -> list[list[int]]:
 
 
 def split_by_city(
-    indexes: list[int], meters: Coordinates, cities: list[str | None]
+    indexes: list[int], meters: Coordinates, cities: list[str]
 ) -> dict[str | None, list[int]]:
     """Give each point the city of the nearest address. `cities` has one item per address."""
     address_indexes = [index for index in indexes if index < len(cities)]
@@ -96,7 +104,7 @@ def split_by_city(
 
     tagged_indexes = [index for index in address_indexes if cities[index] in main_cities]
     nearest = np.atleast_1d(KDTree(meters[tagged_indexes]).query(meters[indexes])[1])
-    indexes_by_city = defaultdict(list)
+    indexes_by_city: defaultdict[str | None, list[int]] = defaultdict(list)
     for index, tagged_position in zip(indexes, nearest, strict=True):
         indexes_by_city[cities[tagged_indexes[tagged_position]]].append(index)
     return indexes_by_city

@@ -1,5 +1,6 @@
 """Names the town of a point, and compares it with the town or postcode that the user typed."""
 
+import re
 from collections import defaultdict
 from enum import Enum, auto
 from functools import lru_cache
@@ -9,7 +10,7 @@ import numpy as np
 
 from vanward.geo.geocoding.normalization import split_words
 from vanward.geo.geocoding.streets import POINT_DTYPE, Street, measure_distances
-from vanward.geo.geocoding.vocabulary import SYNONYMS
+from vanward.geo.geocoding.vocabulary import DIRECTIONS, GENERIC_WORDS, STREET_TYPES, SYNONYMS
 from vanward.geo.travel import Point, calculate_distance_meters
 
 # The typical extent of each value of the `place` tag.
@@ -26,6 +27,8 @@ LOCALITY_RADIUS_METERS = {
 # Postal areas differ from mapped ones, so a name still applies at this multiple of its radius.
 MAX_RELATIVE_DISTANCE = 3
 MAX_NAME_WORD_COUNT = 4
+MAX_STATE_CODE_LENGTH = 3
+STATE_AND_POSTCODE = re.compile(r"([a-z]{2,3} )?\d{4,5}( \d{4})?")
 
 
 class Locality(NamedTuple):
@@ -34,10 +37,17 @@ class Locality(NamedTuple):
     radius_meters: int
 
 
+class TypedLocality(NamedTuple):
+    """The words after the street, and the keys of the region's towns and postcodes among them."""
+
+    words: tuple[str, ...]
+    keys: set[str]
+
+
 class LocalityMatch(Enum):
     SAME = auto()
     NEARBY = auto()
-    # The query names no town or postcode that the region has.
+    # The query has no town or postcode that can be checked.
     UNKNOWN = auto()
     DIFFERENT = auto()
 
@@ -75,14 +85,13 @@ class LocalityIndex:
         is_in_range = relative_distances[index] <= MAX_RELATIVE_DISTANCE
         return self.localities[index].name if is_in_range else None
 
-    def find_keys(self, words: tuple[str, ...]) -> set[str]:
-        """Return the keys of the towns and postcodes that occur in `words`."""
+    def read_locality(self, words: tuple[str, ...]) -> TypedLocality:
         keys = (
             join_key(words[start:end])
             for start in range(len(words))
             for end in range(start + 1, min(start + MAX_NAME_WORD_COUNT, len(words)) + 1)
         )
-        return {key for key in keys if self.has_key(key)}
+        return TypedLocality(words, {key for key in keys if self.has_key(key)})
 
     def has_key(self, key: str) -> bool:
         return key in self.localities_by_key or key in self.point_by_tag_key
@@ -98,10 +107,11 @@ class LocalityIndex:
         tag_points = [self.point_by_tag_key[key] for key in keys if key in self.point_by_tag_key]
         return tag_points + [locality.point for locality in self.list_localities(keys)]
 
-    def compare_keys(self, keys: set[str], street: Street, point: Point) -> LocalityMatch:
-        """Tell whether `point` on `street` is in one of the towns or postcodes in `keys`."""
+    def compare_locality(self, typed: TypedLocality, street: Street, point: Point) -> LocalityMatch:
+        """Tell whether `point` on `street` is in the town or postcode that the user typed."""
+        keys = typed.keys
         if not keys:
-            return LocalityMatch.UNKNOWN
+            return compare_unknown_locality(typed.words, street)
         if build_key(street.city or self.find_nearest_name(point) or "") in keys:
             return LocalityMatch.SAME
         has_postcode = any(build_key(postcode) in keys for postcode in street.postcodes)
@@ -111,6 +121,34 @@ class LocalityIndex:
         )
         if has_postcode or is_nearby:
             return LocalityMatch.NEARBY
-        # Most extracts have too few postcodes for a missing one to be evidence.
-        names_town = any(key.isalpha() for key in keys)
-        return LocalityMatch.DIFFERENT if names_town or street.postcodes else LocalityMatch.UNKNOWN
+        if any(key.isalpha() for key in keys):
+            return LocalityMatch.DIFFERENT
+        return compare_unknown_locality(typed.words, street)
+
+
+def compare_unknown_locality(words: tuple[str, ...], street: Street) -> LocalityMatch:
+    """Treat a town that the region lacks as another one, and a postcode if the street has any."""
+    has_town = any(len(word) > MAX_STATE_CODE_LENGTH and word.isalpha() for word in words)
+    has_postcode = any(word[-1].isdigit() for word in words)
+    is_different = has_town or (has_postcode and street.postcodes)
+    return LocalityMatch.DIFFERENT if is_different else LocalityMatch.UNKNOWN
+
+
+def can_be_town(words: tuple[str, ...]) -> bool:
+    """Accept "West Hartford CT" and "St Kilda", but not "West" or "Hill Road", after a street."""
+    first_word, *other_words = words
+    if first_word in DIRECTIONS or first_word == "st":
+        if (
+            not other_words
+            or not other_words[0].isalpha()
+            or len(other_words[0]) <= MAX_STATE_CODE_LENGTH
+        ):
+            return False
+    elif first_word in STREET_TYPES:
+        return False
+    # "CT" is also the code of Connecticut.
+    return STREET_TYPES.isdisjoint(set(other_words) - {"ct"})
+
+
+def is_state_and_postcode(words: tuple[str, ...]) -> bool:
+    return words[0] not in GENERIC_WORDS and bool(STATE_AND_POSTCODE.fullmatch(" ".join(words)))

@@ -3,7 +3,7 @@
 from bisect import bisect_left
 from collections import defaultdict
 from dataclasses import dataclass
-from itertools import accumulate, chain
+from itertools import accumulate
 from typing import NamedTuple
 
 import numpy as np
@@ -60,10 +60,13 @@ class NameIndex:
         self.words = sorted(postings)
         self.word_indexes = {word: index for index, word in enumerate(self.words)}
         self.offsets = [0, *accumulate(len(postings[word]) for word in self.words)]
-        self.postings = np.fromiter(chain.from_iterable(map(postings.get, self.words)), np.int32)  # type: ignore[arg-type]
+        self.postings = np.array(
+            [index for word in self.words for index in postings[word]], dtype=int
+        )
         self.words_by_length: dict[int, list[str]] = {}
         for word in filter(str.isalpha, self.words):
-            self.words_by_length.setdefault(len(word), []).append(word)
+            for variant in list_sharp_s_variants(word):
+                self.words_by_length.setdefault(len(variant), []).append(variant)
 
     def is_known_word(self, word: str) -> bool:
         return word in self.word_indexes or word in SYNONYMS
@@ -73,12 +76,13 @@ class NameIndex:
         if self.is_known_word(word) or not word.isalpha() or len(word) < MIN_TRANSPOSITION_LENGTH:
             return frozenset()
         return frozenset(
-            candidate
-            for length in range(len(word) - 1, len(word) + 2)
+            candidate.replace("ß", "ss")
+            for variant in list_sharp_s_variants(word)
+            for length in range(len(variant) - 1, len(variant) + 2)
             for candidate, _, _ in process.extract_iter(
-                word, self.words_by_length.get(length, []), scorer=OSA.distance, score_cutoff=1
+                variant, self.words_by_length.get(length, []), scorer=OSA.distance, score_cutoff=1
             )
-            if max(length, len(word)) >= MIN_TYPO_LENGTH or sorted(candidate) == sorted(word)
+            if max(length, len(variant)) >= MIN_TYPO_LENGTH or sorted(candidate) == sorted(variant)
         )
 
     def match_term(self, term: Term) -> NDArray[np.bool_]:
@@ -93,6 +97,11 @@ class NameIndex:
             end = bisect_left(self.words, term.word + LAST_CHARACTER)
             mask[self.postings[self.offsets[start] : self.offsets[end]]] = True
         return mask
+
+
+def list_sharp_s_variants(word: str) -> set[str]:
+    """Folding writes "ß" as two letters, but a slip on its key is still one typo."""
+    return {word, word.replace("ss", "ß")}
 
 
 def count_distinctive_words(words: tuple[str, ...] | list[str]) -> int:

@@ -51,18 +51,20 @@ def match_name(terms: Sequence[Term], name_words: tuple[str, ...]) -> NameMatch 
         matched_words.append(word)
 
     is_partial = count_distinctive_words(omitted_words) > 0
-    if not matched_words or typo_count > 1 or added_type_count > (0 if is_partial else 1):
+    if not matched_words or typo_count > 1 or not is_in_order(matched_words, name_words):
         return None
-    if not is_in_order(matched_words, name_words):
+    if added_type_count and (is_partial or typo_count or prefix_count):
         return None
 
     cost = PREFIX_COST * bool(prefix_count) + TYPO_COST * typo_count
     if is_partial:
         is_whole_name = len(terms) > 1 and matched_words[-1] in STREET_TYPES
         cost += DIFFERENT_NAME_COST if is_whole_name else PARTIAL_NAME_COST
-    elif omitted_words or added_type_count or tuple(matched_words) != name_words:
+    elif added_type_count:
+        cost += PARTIAL_NAME_COST
+    elif tuple(matched_words) != name_words:
         cost += GENERIC_WORD_COST
-    is_distinctive = count_distinctive_words(matched_words) > 0 or not is_partial
+    is_distinctive = count_distinctive_words(matched_words) > 0 or not omitted_words
     return NameMatch(cost, omitted_words, prefix_count > 0, typo_count > 0, is_distinctive)
 
 

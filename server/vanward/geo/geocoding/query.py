@@ -30,6 +30,7 @@ UNLABELLED_UNIT = re.compile(r"\d{1,3}[a-z]?|[a-z]\d{1,3}")
 POSTCODE_WITH_LETTERS = re.compile(r"[a-z]{1,2}\d[a-z\d]? \d[a-z][a-z\d]")
 NUMBER_LABEL = re.compile(r"\b(?:no|nr|nro|num|numero|n°)\.?\s*(?=\d)")
 SPACED_HYPHEN = re.compile(r"(?<=\d)\s*-\s*(?=\d+[a-z]?\b)")
+HAS_ATTACHED_WORD = re.compile(r"\d(?!bis$|ter$)[^\W\d]{2}")
 TOKEN = re.compile(r"\d+-\d+[a-z]?\b|\b1/2\b|[^\W_]+|,")
 
 
@@ -43,7 +44,7 @@ class Reading:
     # The words after a comma or after a final house number, which cannot be part of the street.
     trailing_words: tuple[str, ...]
     unit: str | None
-    # Whether `words` end the query, so that the last one may be unfinished.
+    # Whether the user may still be typing the last of `words`.
     is_open_ended: bool
 
 
@@ -91,11 +92,15 @@ def drop_building_name(tokens: list[str]) -> list[str]:
 
 def generate_readings(tokens: list[str], unit: str | None) -> Iterator[Reading]:
     first_part, remainder = split_at_comma(tokens)
-    yield Reading(None, False, to_words(first_part), to_words(remainder), unit, not remainder)
+    # "20" may become "202nd", but "20th" is finished.
+    may_continue = bool(tokens) and not ORDINAL.fullmatch(tokens[-1])
+    is_open_ended = may_continue and not remainder and not first_part[-1].isdigit()
+    yield Reading(None, False, to_words(first_part), to_words(remainder), unit, is_open_ended)
 
     for number, end in read_numbers(tokens, 0):
         street, trailing = split_at_comma(strip_commas(tokens[end:]))
-        reading = Reading(number, True, to_words(street), to_words(trailing), unit, not trailing)
+        is_open_ended = may_continue and not trailing
+        reading = Reading(number, True, to_words(street), to_words(trailing), unit, is_open_ended)
         yield take_unlabelled_unit(reading)
 
     for start in range(1, len(first_part) + 2):
@@ -109,7 +114,7 @@ def read_numbers(tokens: list[str], start: int) -> Iterator[tuple[WrittenNumber,
     if start >= len(tokens) or ORDINAL.fullmatch(tokens[start]):
         return
     number = parse_number(tokens[start])
-    if number is None:
+    if number is None or HAS_ATTACHED_WORD.search(tokens[start]):
         return
     following = tokens[start + 1] if start + 1 < len(tokens) else ""
     is_letter = len(following) == 1 and following.isalpha()
@@ -127,7 +132,12 @@ def take_unlabelled_unit(reading: Reading) -> Reading:
     """Read the "3B" of "40 Alder Road, 3B" as the unit."""
     words = reading.trailing_words
     is_unit = bool(words) and UNLABELLED_UNIT.fullmatch(words[0])
-    if reading.unit or not is_unit or POSTCODE_WITH_LETTERS.match(" ".join(words)):
+    if (
+        reading.unit
+        or not reading.number
+        or not is_unit
+        or POSTCODE_WITH_LETTERS.match(" ".join(words))
+    ):
         return reading
     return replace(reading, unit=words[0].upper(), trailing_words=words[1:])
 

@@ -28,12 +28,13 @@ def suggest_addresses(
     candidates = rank_candidates(indexes, query, origin, is_interactive=True)
     suggestions = [convert_candidate(candidate) for candidate in candidates]
     label_counts = Counter((suggestion.text, suggestion.locality) for suggestion in suggestions)
-    return [
-        add_district(suggestion, candidate.index)
-        if label_counts[suggestion.text, suggestion.locality] > 1
-        else suggestion
-        for suggestion, candidate in zip(suggestions, candidates, strict=True)
-    ]
+    suggestions_by_label: dict[tuple[str, str | None], AddressSuggestion] = {}
+    for suggestion, candidate in zip(suggestions, candidates, strict=True):
+        if label_counts[suggestion.text, suggestion.locality] > 1:
+            suggestion = add_district(suggestion, candidate.index)
+        # The user cannot choose between two rows that read the same.
+        suggestions_by_label.setdefault((suggestion.text, suggestion.locality), suggestion)
+    return list(suggestions_by_label.values())
 
 
 def match_address(indexes: Sequence[AddressIndex], query: str) -> Address | None:

@@ -13,12 +13,23 @@ from vanward.geo.geocoding.house_numbers import (
     format_number,
 )
 from vanward.geo.geocoding.index import AddressIndex
-from vanward.geo.geocoding.localities import LocalityMatch
+from vanward.geo.geocoding.localities import (
+    LocalityMatch,
+    TypedLocality,
+    can_be_town,
+    is_state_and_postcode,
+)
 from vanward.geo.geocoding.name_index import Spelling, Term
 from vanward.geo.geocoding.name_matching import NameMatch, is_initial, match_name
 from vanward.geo.geocoding.query import Reading, take_unlabelled_unit
 from vanward.geo.geocoding.streets import Street, locate_number, measure_distances
-from vanward.geo.geocoding.vocabulary import DIRECTIONS, PARTICLES, STREET_TYPES, SYNONYMS
+from vanward.geo.geocoding.vocabulary import (
+    DIRECTIONS,
+    GENERIC_WORDS,
+    PARTICLES,
+    STREET_TYPES,
+    SYNONYMS,
+)
 from vanward.geo.schemas import AddressPrecision
 from vanward.geo.travel import Point
 
@@ -95,7 +106,7 @@ class RegionSearch:
             return Term(word, synonyms, frozenset(), is_prefix=False)
         is_truncated = len(word) >= MIN_TRUNCATED_WORD_LENGTH and not names.is_known_word(word)
         is_last = word_index == len(reading.words) - 1
-        is_unfinished = is_last and not word.isdigit() and (reading.is_open_ended or is_truncated)
+        is_unfinished = is_last and (reading.is_open_ended or is_truncated)
         is_prefix = is_unfinished or is_initial(reading.words, word_index)
         return Term(word, synonyms, names.find_corrections(word), is_prefix)
 
@@ -107,10 +118,9 @@ class RegionSearch:
         last_word = next((word for word in reversed(street_words) if word not in DIRECTIONS), "")
         ends_with_type = word_count > 1 and last_word in STREET_TYPES
         if self.index.localities.starts_with_name(rest):
-            return ends_with_type or rest[-1] not in STREET_TYPES
-        # "CT" is also the code of Connecticut.
-        has_type = not STREET_TYPES.isdisjoint(set(rest[1:]) - {"ct"} | {rest[0]})
-        return ends_with_type and not has_type and rest[0] not in DIRECTIONS
+            has_name = any(word.isalpha() and word not in GENERIC_WORDS for word in street_words)
+            return ends_with_type or (has_name and rest[-1] not in STREET_TYPES)
+        return can_be_town(rest) if ends_with_type else is_state_and_postcode(rest)
 
     def match_streets(
         self,
@@ -119,13 +129,13 @@ class RegionSearch:
         mask: NDArray[np.bool_],
         requires_whole_name: bool,
     ) -> Iterator[Candidate]:
-        locality_keys = self.index.localities.find_keys(reading.trailing_words)
-        for spelling in self.select_spellings(mask, locality_keys):
+        locality = self.index.localities.read_locality(reading.trailing_words)
+        for spelling in self.select_spellings(mask, locality.keys):
             match = match_name(terms, spelling.words)
             if match is None or not is_plausible(reading, match):
                 continue
             if match.is_complete or not requires_whole_name:
-                yield from self.locate(reading, spelling.street, match, locality_keys)
+                yield from self.locate(reading, spelling.street, match, locality)
 
     def select_spellings(self, mask: NDArray[np.bool_], locality_keys: set[str]) -> list[Spelling]:
         """Keep the shortest names that are nearest to the typed town, or else to the origin."""
@@ -142,13 +152,17 @@ class RegionSearch:
         return [names.spellings[index] for index in indexes.tolist()]
 
     def locate(
-        self, reading: Reading, street: Street, match: NameMatch, locality_keys: set[str]
+        self, reading: Reading, street: Street, match: NameMatch, locality: TypedLocality
     ) -> Iterator[Candidate]:
         number, written_text, unit = resolve_number(reading, street, self.index.country)
-        reading_cost = calculate_reading_cost(reading, self.index.country)
+        reading_cost = calculate_reading_cost(reading, street, self.index.country)
         for point, precision, found_number in locate_number(street, number):
+            # A typo in part of a name is weak evidence, unless the house number confirms it.
+            is_weak = match.has_typo and not match.is_complete
+            if is_weak and number and precision is not AddressPrecision.EXACT:
+                continue
             number_text = format_number(found_number, street.is_hyphenated) if found_number else ""
-            locality_match = self.index.localities.compare_keys(locality_keys, street, point)
+            locality_match = self.index.localities.compare_locality(locality, street, point)
             precision_cost = PRECISION_COSTS[precision] if number else 0
             yield Candidate(
                 index=self.index,
@@ -172,14 +186,19 @@ def is_plausible(reading: Reading, match: NameMatch) -> bool:
     # "31 de Julio" is a street that does not exist, not number 31 of "18 de Julio".
     if reading.is_number_first and reading.words[0] in PARTICLES and not match.is_complete:
         return reading.is_open_ended and not any(map(str.isdigit, match.omitted_words))
+    if not reading.is_number_first and reading.words[-1] in PARTICLES and not match.is_complete:
+        return False
     return str(reading.number.first) not in match.omitted_words
 
 
-def calculate_reading_cost(reading: Reading, country: str) -> float:
+def calculate_reading_cost(reading: Reading, street: Street, country: str) -> float:
     cost = IGNORED_WORD_COST * min(len(reading.trailing_words), 1)
     if reading.number is None:
-        has_number = any(word[0].isdigit() for word in reading.trailing_words[:1])
+        has_number = any(word[0].isdigit() for word in reading.trailing_words)
         return cost + IGNORED_NUMBER_COST * has_number
+    is_block_number = reading.number.second is not None and not reading.number.is_range
+    if is_block_number and not street.is_hyphenated and country != "CA":
+        cost += IGNORED_NUMBER_COST
     is_foreign_order = reading.is_number_first != (country in NUMBER_FIRST_COUNTRIES)
     return cost + FOREIGN_NUMBER_ORDER_COST * is_foreign_order
 

@@ -1,6 +1,8 @@
 """Writes a region's address data to PostgreSQL, and reads it back as an index."""
 
-from collections.abc import Iterable
+import gc
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import cast
 
@@ -10,7 +12,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from vanward.geo.geocoding.extraction import AddressExtractor
-from vanward.geo.geocoding.grouping import build_streets
+from vanward.geo.geocoding.grouping import build_all_streets
 from vanward.geo.geocoding.index import AddressIndex
 from vanward.geo.geocoding.localities import Locality
 from vanward.geo.geocoding.models import LocalityRow, StreetRow
@@ -26,15 +28,21 @@ COPY_STREETS = """
 LOAD_BATCH_SIZE = 1000
 
 
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """The import holds millions of acyclic tuples, which the collector would scan repeatedly."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+@pause_garbage_collection()
 def import_addresses(session: Session, region: Region, extract_path: Path) -> None:
     extractor = AddressExtractor(extract_path)
     extractor.read_extract()
-    streets = (
-        street
-        for name, features in extractor.features_by_name.items()
-        for street in build_streets(name, features)
-    )
-    save_streets(session, region, streets)
+    save_streets(session, region, build_all_streets(extractor.features_by_name))
     session.add_all(
         LocalityRow(
             region_id=region.id,
