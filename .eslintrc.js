@@ -33,6 +33,11 @@ module.exports = {
       },
     },
     {
+      files: ['server/vanward/web/static/scripts/**'],
+      env: { browser: true },
+      parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+    },
+    {
       files: ['scripts/**', 'benchmarks/**'],
       env: { node: true },
       parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },

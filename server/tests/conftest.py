@@ -7,6 +7,7 @@ from sqlalchemy import text
 from dev.app import create_dev_app, create_dev_settings
 from dev.databases import create_temporary_database
 from dev.fakes import Fakes
+from tests.support.booking import Visitor
 from tests.support.owner import create_owner
 from tests.support.region_fixtures import import_extract, neubrandenburg  # noqa: F401
 from tests.support.stand_ins import FixedRoutePlanner, FrozenClock
@@ -74,3 +75,9 @@ def api(app):
 def owner(app):
     """The HTTP client of a pro business in New York that has finished setup."""
     return create_owner(app)
+
+
+@pytest.fixture
+def visitor(app, owner):
+    """The HTTP client of a visitor to the booking page of `owner`."""
+    return Visitor(app, owner)

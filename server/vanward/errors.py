@@ -71,6 +71,10 @@ class ErrorCode(StrEnum):
     SERVICE_INACTIVE = "service_inactive"
 
     # Booking
+    BOOKING_NOT_CHANGEABLE = "booking_not_changeable"
+    CONTACT_REQUIRED = "contact_required"
+    NOT_ACCEPTING_BOOKINGS = "not_accepting_bookings"
+    OUTSIDE_SERVICE_AREA = "outside_service_area"
     SLOT_UNAVAILABLE = "slot_unavailable"
 
     # Payments

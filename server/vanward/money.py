@@ -28,6 +28,12 @@ def calculate_tax(price_cents: int, rate_percent: Decimal, mode: TaxMode) -> int
     return round_half_up(price_cents * rate_percent / divisor)
 
 
+def calculate_total(price_cents: int, rate_percent: Decimal, mode: TaxMode) -> int:
+    """Return what the client owes for `price_cents`, tax included."""
+    tax_cents = calculate_tax(price_cents, rate_percent, mode)
+    return price_cents + (tax_cents if mode is TaxMode.ADDED else 0)
+
+
 def convert_to_major_units(amount_cents: int, currency: str) -> Decimal:
     return Decimal(amount_cents).scaleb(-get_currency_precision(currency))
 

@@ -1,5 +1,7 @@
 import vanward.auth.router
 import vanward.billing.router
+import vanward.booking.pages
+import vanward.booking.router
 import vanward.businesses.router
 import vanward.catalog.router
 import vanward.clients.importing.router
@@ -21,6 +23,8 @@ ROUTERS = [
     vanward.auth.router.code_router,
     vanward.auth.router.router,
     vanward.billing.router.router,
+    vanward.booking.pages.router,
+    vanward.booking.router.router,
     vanward.businesses.router.router,
     vanward.catalog.router.router,
     vanward.clients.importing.router.progress_router,

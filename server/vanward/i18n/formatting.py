@@ -2,10 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 from babel import Locale, dates
-from babel.numbers import get_currency_precision, get_decimal_symbol
+from babel.numbers import format_percent, get_currency_precision, get_decimal_symbol
 
 from vanward.businesses.models import Business
 from vanward.i18n.translation import Language, get_locale, translate
@@ -62,6 +63,9 @@ class Formatter:
             return self.translate("page.hoursAndMinutes", hours=hours, minutes=minutes)
         key = "page.hours" if hours else "page.minutes"
         return self.translate(key, hours=hours, minutes=minutes)
+
+    def format_percent(self, percent: Decimal) -> str:
+        return format_percent(percent / 100, locale=self.locale, decimal_quantization=False)
 
     def format_money(self, amount_cents: int) -> str:
         return format_money(amount_cents, self.business.currency, self.locale)

@@ -17,6 +17,7 @@ from vanward.jobs.schedule_change import (
 )
 from vanward.jobs.schedule_queries import get_base_point
 from vanward.jobs.schemas import JobPatch, SeriesScope
+from vanward.messaging.client_notifications import notify_job_edit
 from vanward.payments.job_balance import get_charge_terms, void_job_charge
 from vanward.payments.models import Payment
 from vanward.scheduling.schedule import Stop
@@ -91,7 +92,10 @@ def update_job(
     lock_business(session, business.id)
     changes_by_job = resolve_patch(session, business, job_id, patch, now)
     job, changes = next(iter(changes_by_job.items()))
+    is_moved = changes.get("start", job.start) != job.start
     apply_edits(session, business, travel, changes_by_job, patch.allow_conflict)
+    if patch.notify_client:
+        notify_job_edit(session, context, business, job, patch, "status" in changes, is_moved)
 
     if job.status is JobStatus.COMPLETED and changes.keys() & {"status", "address"}:
         job.return_distance_meters = round(travel.get_leg(*return_pair).distance_meters)

@@ -11,7 +11,7 @@ from vanward.database import ValidatedJson, generate_url_token
 from vanward.errors import ErrorCode
 from vanward.geo.schemas import Address
 from vanward.i18n.translation import Language
-from vanward.money import TaxMode, calculate_tax
+from vanward.money import TaxMode, calculate_tax, calculate_total
 from vanward.schemas import ApiModel
 from vanward.sync.models import SyncedRow, create_revision_index
 
@@ -113,8 +113,7 @@ class Job(SyncedRow):
 
     @property
     def total_cents(self) -> int:
-        """What the client owes for the job, tax included."""
-        return self.price_cents + (self.tax_cents if self.tax_mode is TaxMode.ADDED else 0)
+        return calculate_total(self.price_cents, self.tax_rate_percent, self.tax_mode)
 
 
 class TimeBlock(SyncedRow):

@@ -8,10 +8,16 @@ from vanward.businesses.models import Business
 from vanward.clients.models import Client
 from vanward.context import AppContext
 from vanward.i18n.formatting import Formatter
-from vanward.jobs.models import Job, JobContact
+from vanward.jobs.models import Job, JobContact, JobStatus
+from vanward.jobs.schemas import JobPatch
 from vanward.messaging.consent import choose_client_recipient
 from vanward.messaging.job_messages import JobEvent, build_job_message
+from vanward.messaging.models import Channel
 from vanward.messaging.outbox import Recipient, enqueue_message
+from vanward.scheduling.rules import MINUTE
+
+# Allows for a phone's clock that is behind, and for a drive of 0 minutes.
+ARRIVAL_GRACE_PERIOD = 5 * MINUTE
 
 
 def get_job_contact(session: Session, business: Business, job: Job) -> JobContact:
@@ -27,12 +33,18 @@ def get_job_contact(session: Session, business: Business, job: Job) -> JobContac
     )
 
 
-def choose_job_recipient(
+def list_job_recipients(
     session: Session, context: AppContext, contact: JobContact, event: JobEvent
-) -> Recipient | None:
+) -> list[Recipient]:
+    """A confirmation goes by SMS and by e-mail; any other message goes to the first that works."""
     allows_text = contact.allows_reminder_texts or event is not JobEvent.REMINDER
     phone_e164 = contact.phone_e164 if allows_text else None
-    return choose_client_recipient(session, context.gateways, phone_e164, contact.email)
+    recipient = choose_client_recipient(session, context.gateways, phone_e164, contact.email)
+    if recipient is None:
+        return []
+    if event is JobEvent.BOOKED and recipient.channel is Channel.SMS and contact.email:
+        return [recipient, Recipient(Channel.EMAIL, contact.email)]
+    return [recipient]
 
 
 def notify_client(
@@ -43,32 +55,42 @@ def notify_client(
     event: JobEvent,
     deduplication_key: str | None = None,
     arrival: datetime | None = None,
-) -> Recipient | None:
-    """Queue one message and return its recipient, or None if the client cannot be reached."""
+) -> None:
+    """Queue the message for `event`, unless the client cannot be reached."""
     contact = get_job_contact(session, business, job)
-    recipient = choose_job_recipient(session, context, contact, event)
-    if recipient:
-        formatter = Formatter(contact.language, business)
-        params = {"arrival": formatter.format_time(arrival)} if arrival else {}
+    formatter = Formatter(contact.language, business)
+    params = {"arrival": formatter.format_time(arrival)} if arrival else {}
+    for recipient in list_job_recipients(session, context, contact, event):
         content = build_job_message(
             event, job, recipient.channel, formatter, context.settings.public_url, **params
         )
-        key = deduplication_key or f"{event}:{job.id}:{business.revision}"
+        key = deduplication_key or f"{event}:{job.id}:{business.revision}:{recipient.channel}"
         enqueue_message(session, business.id, key, recipient, content, context.clock())
-    return recipient
 
 
 def notify_job_moved(session: Session, context: AppContext, business: Business, job: Job) -> None:
     notify_client(session, context, business, job, JobEvent.MOVED)
 
 
-def notify_job_canceled(
-    session: Session, context: AppContext, business: Business, job: Job
+def notify_job_edit(
+    session: Session,
+    context: AppContext,
+    business: Business,
+    job: Job,
+    patch: JobPatch,
+    is_status_changed: bool,
+    is_moved: bool,
 ) -> None:
-    notify_client(session, context, business, job, JobEvent.CANCELED)
-
-
-def notify_on_my_way(
-    session: Session, context: AppContext, business: Business, job: Job, arrival: datetime
-) -> None:
-    notify_client(session, context, business, job, JobEvent.ON_MY_WAY, arrival=arrival)
+    """Report what `patch` did to `job`. An edit made offline can arrive too late to be news."""
+    now = context.clock()
+    if is_status_changed and job.status is JobStatus.EN_ROUTE:
+        travel_time = (job.travel_from_prev_min or 0) * MINUTE
+        arrival = patch.arrives_at or (job.en_route_at or now) + travel_time
+        if arrival >= now - ARRIVAL_GRACE_PERIOD:
+            notify_client(session, context, business, job, JobEvent.ON_MY_WAY, arrival=arrival)
+    elif job.end <= now:
+        return
+    elif is_status_changed and job.status is JobStatus.CANCELED:
+        notify_client(session, context, business, job, JobEvent.CANCELED)
+    elif is_moved and job.status is not JobStatus.CANCELED:
+        notify_job_moved(session, context, business, job)

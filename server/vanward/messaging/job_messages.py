@@ -27,11 +27,6 @@ def describe_service(job: Job) -> str:
     return " + ".join([job.service_name, *(add_on.name for add_on in job.add_ons)])
 
 
-def describe_address(job: Job) -> str:
-    address = job.address
-    return ", ".join(filter(None, [address.text, address.unit, address.locality]))
-
-
 def build_job_message(
     event: JobEvent,
     job: Job,
@@ -67,7 +62,6 @@ def build_job_message(
         summary=summary,
         job=job,
         service=describe_service(job),
-        address=describe_address(job),
         manage_url=manage_url,
     )
     return MessageContent(subject, "\n\n".join(sentences), html)

@@ -34,11 +34,14 @@ class RateLimit(StrEnum):
 
 def enforce_rate_limit(
     session: Session, context: AppContext, limit: RateLimit, subject: str
-) -> None:
-    """Count one use by `subject`, or raise RateLimitedError. A rollback undoes the count."""
+) -> bool:
+    """Count one use by `subject`, or raise RateLimitedError. A rollback undoes the count.
+
+    Return False if the limit is lifted, in which case nothing was written.
+    """
     max_use_count: int = getattr(context.settings, limit)
     if max_use_count == 0:
-        return
+        return False
 
     now = context.clock()
     is_current = RateLimitCounter.expires_at > now
@@ -62,6 +65,7 @@ def enforce_rate_limit(
             f"{limit}={max_use_count} was exceeded",
             retry_after_seconds=math.ceil((expires_at - now).total_seconds()),
         )
+    return True
 
 
 def delete_expired_counters(context: AppContext) -> None:

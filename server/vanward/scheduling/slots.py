@@ -1,7 +1,7 @@
 """The start times at which a new job fits."""
 
 from collections.abc import Iterator
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime
 from typing import NamedTuple
 
 from vanward.geo.travel import Point, PointPair
@@ -39,10 +39,8 @@ def list_slots(
     travel: TravelTimes,
 ) -> list[Slot]:
     """Return the slots from `first_day` through `last_day` that `availability` offers."""
-    today = schedule.get_day(now)
-    last_bookable_day = today + timedelta(days=availability.max_advance_days)
     earliest_start = now + availability.min_notice_min * MINUTE
-    days = list_days(max(first_day, today), min(last_day, last_bookable_day))
+    days = list_bookable_days(availability, first_day, last_day, schedule.get_day(now))
     candidates = [
         candidate
         for day in days
@@ -56,6 +54,15 @@ def list_slots(
         if find_conflict(schedule, candidate, travel) is None
         and is_reachable(schedule, candidate, now, travel)
     ]
+
+
+def list_bookable_days(
+    availability: Availability, first_day: date, last_day: date, today: date
+) -> list[date]:
+    """Return the days from `first_day` through `last_day` that lie in the advance window."""
+    return list_days(
+        max(first_day, today), min(last_day, availability.get_last_bookable_day(today))
+    )
 
 
 def list_candidates(

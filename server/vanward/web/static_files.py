@@ -14,7 +14,7 @@ IMMUTABLE_CACHE_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable
 STYLESHEET_PATH = "pages.css"
 STYLESHEET = "".join(
     (STATIC_DIRECTORY / "styles" / f"{name}.css").read_text()
-    for name in ("base", "components", "controls", "payments")
+    for name in ("base", "components", "controls", "booking", "slot-picker", "payments")
 )
 
 

@@ -8,7 +8,7 @@
   (t('notification.serviceLabel'), service),
   (t('notification.dateLabel'), formatter.format_day(job.start)),
   (t('notification.timeLabel'), formatter.format_time_range(job.start, job.end)),
-  (t('notification.addressLabel'), address),
+  (t('notification.addressLabel'), job.address.full_text),
 ]) }}
 {% if manage_url %}
 {{ button(t('notification.viewBooking'), manage_url) }}

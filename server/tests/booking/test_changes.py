@@ -1,0 +1,101 @@
+import pytest
+from icalendar import Calendar
+
+from tests.support.booking import (
+    CLIENT_PHONE,
+    THURSDAY,
+    get_booking_path,
+    get_manage_path,
+    set_availability,
+)
+from tests.support.owner import deliver_messages, read_json
+from tests.support.stand_ins import format_instant, parse_local_time
+
+
+@pytest.fixture
+def booking(visitor):
+    return visitor.book("10:00", THURSDAY)
+
+
+def request_move(visitor, booking, time):
+    body = {"start": format_instant(time, THURSDAY)}
+    return visitor.post(f"{get_booking_path(booking)}/move", json=body)
+
+
+def request_cancel(visitor, booking):
+    return visitor.post(f"{get_booking_path(booking)}/cancel")
+
+
+def test_a_booking_can_move_to_a_time_that_overlaps_itself(owner, visitor, booking):
+    read_json(request_move(visitor, booking, "10:30"))
+
+    assert owner.get_job(booking)["end"] == format_instant("11:30", THURSDAY)
+
+
+def test_a_booking_cannot_move_onto_another_job(owner, visitor, booking):
+    owner.create_job("14:00", THURSDAY)
+
+    assert request_move(visitor, booking, "14:30").json()["code"] == "slot_unavailable"
+
+
+def test_moving_twice_to_one_time_sends_one_message(app, visitor, booking):
+    for _ in range(2):
+        read_json(request_move(visitor, booking, "14:00"))
+
+    assert sum("has moved" in sms.body for sms in deliver_messages(app, CLIENT_PHONE)) == 1
+
+
+def test_canceling_frees_the_slot(visitor, booking):
+    read_json(request_cancel(visitor, booking))
+
+    assert "10:00" in visitor.list_times(THURSDAY)
+
+
+def test_canceling_twice_tells_the_owner_once(app, owner, visitor, booking):
+    for _ in range(2):
+        read_json(request_cancel(visitor, booking))
+
+    pushes = deliver_messages(app, owner.get_business()["ownerUserId"])
+    assert sorted(push.subject for push in pushes) == ["Booking canceled", "New booking"]
+
+
+@pytest.mark.parametrize(("time", "expected_status"), [("10:00", 204), ("10:01", 409)])
+def test_changes_end_24_hours_before_the_start(visitor, booking, clock, time, expected_status):
+    clock.set_time(parse_local_time(time, "2027-06-09"))
+
+    assert request_cancel(visitor, booking).status_code == expected_status
+
+
+def test_the_owner_sets_the_cutoff(owner, visitor, booking):
+    set_availability(owner, changeCutoffMin=7 * 24 * 60)
+
+    assert request_move(visitor, booking, "14:00").json()["code"] == "booking_not_changeable"
+
+
+def test_a_canceled_booking_cannot_move(visitor, booking):
+    request_cancel(visitor, booking)
+
+    assert request_move(visitor, booking, "14:00").json()["code"] == "booking_not_changeable"
+
+
+def test_the_link_still_works_after_a_downgrade(owner, visitor, booking):
+    owner.set_plan("free")
+
+    assert request_move(visitor, booking, "14:00").status_code == 200
+
+
+def test_an_unknown_token_is_not_found(visitor):
+    assert visitor.post("/public/bookings/unknown/cancel").status_code == 404
+
+
+def test_the_calendar_file_follows_a_move(visitor, booking):
+    def download_event():
+        response = visitor.get(f"{get_manage_path(booking)}/calendar.ics")
+        return Calendar.from_ical(response.content).events[0]
+
+    original_event = download_event()
+    request_move(visitor, booking, "14:00")
+    event = download_event()
+
+    assert (event.uid, event.start) == (original_event.uid, parse_local_time("14:00", THURSDAY))
+    assert event.sequence > original_event.sequence

@@ -1,0 +1,111 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from tests.support.booking import CLIENT_PHONE, THURSDAY, get_booking_path
+from tests.support.owner import build_address, deliver_messages
+from tests.support.stand_ins import format_instant
+from vanward.rate_limits.counters import RateLimit
+from vanward.settings import RateLimitSettings
+
+OTHER_PHONE = "+12125550143"
+
+
+def request_code(api, destination):
+    return api.post("/auth/code", json={"destination": destination})
+
+
+def test_every_limit_has_a_setting_that_is_on_by_default():
+    defaults = {name: field.default for name, field in RateLimitSettings.model_fields.items()}
+
+    assert defaults.keys() == set(RateLimit)
+    assert all(defaults.values())
+
+
+def test_codes_are_limited_by_caller(api, settings):
+    settings.hourly_codes_per_caller = 1
+    request_code(api, "one@example.com")
+
+    response = request_code(api, "two@example.com")
+
+    assert (response.status_code, response.json()["params"]) == (429, {"retryAfterSeconds": 3600})
+
+
+@pytest.mark.parametrize(
+    ("other_host", "expected_status"), [("2001:db8::2", 429), ("2001:db8:0:1::1", 200)]
+)
+def test_an_ipv6_caller_is_its_whole_subnet(app, settings, other_host, expected_status):
+    settings.hourly_codes_per_caller = 1
+    request_code(TestClient(app, client=("2001:db8::1", 1)), "one@example.com")
+
+    response = request_code(TestClient(app, client=(other_host, 1)), "two@example.com")
+
+    assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(59, 429), (60, 200)])
+def test_codes_are_limited_by_destination_for_an_hour(
+    api, settings, clock, elapsed_minutes, expected_status
+):
+    settings.hourly_codes_per_destination = 1
+    request_code(api, "one@example.com")
+    clock.advance(minutes=elapsed_minutes)
+
+    assert request_code(api, "One@Example.com").status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("limit", "second_phone"),
+    [
+        (RateLimit.BOOKINGS_PER_CALLER, OTHER_PHONE),
+        (RateLimit.BOOKINGS_PER_BUSINESS, OTHER_PHONE),
+        (RateLimit.BOOKINGS_PER_DESTINATION, "212 555 0142"),
+    ],
+)
+def test_bookings_are_limited(visitor, settings, limit, second_phone):
+    setattr(settings, limit, 1)
+    visitor.book("10:00")
+
+    assert visitor.submit_booking("14:00", phone=second_phone).json()["code"] == "rate_limited"
+
+
+def test_a_refused_booking_uses_none_of_the_limit(visitor, settings):
+    settings.daily_bookings_per_caller = 1
+    visitor.submit_booking("23:00")
+
+    assert visitor.submit_booking("10:00").status_code == 201
+
+
+def test_moves_of_one_booking_are_limited(visitor, settings):
+    settings.daily_changes_per_booking = 1
+    move_path = f"{get_booking_path(visitor.book(day=THURSDAY))}/move"
+    visitor.post(move_path, json={"start": format_instant("12:00", THURSDAY)})
+
+    response = visitor.post(move_path, json={"start": format_instant("14:00", THURSDAY)})
+
+    assert response.status_code == 429
+
+
+@pytest.mark.parametrize("limit", [RateLimit.LOOKUPS_PER_CALLER, RateLimit.LOOKUPS_PER_BUSINESS])
+def test_address_searches_are_limited(visitor, settings, limit):
+    setattr(settings, limit, 1)
+    path = f"/public/{visitor.slug}/addresses?query=Alder"
+
+    assert [visitor.get(path).status_code for _ in range(2)] == [200, 429]
+
+
+def test_a_look_up_outside_the_service_area_is_counted(visitor, settings, route_planner):
+    settings.hourly_lookups_per_caller = 1
+    route_planner.default_minutes = 90
+
+    statuses = [visitor.request_slots(address=build_address(1)).status_code for _ in range(2)]
+
+    assert statuses == [409, 429]
+
+
+@pytest.mark.parametrize("limit", [RateLimit.TEXTS_PER_BUSINESS, RateLimit.TEXTS_PER_DESTINATION])
+def test_texts_are_limited(app, visitor, settings, limit):
+    setattr(settings, limit, 1)
+    visitor.book("10:00")
+    visitor.book("14:00")
+
+    assert len(deliver_messages(app, CLIENT_PHONE)) == 1
