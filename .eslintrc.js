@@ -15,6 +15,19 @@ module.exports = {
       files: ['App.tsx', 'src/**'],
       excludedFiles: ['*.test.ts', '*.test.tsx'],
       rules: {
+        // tsconfig.json's `lib` rejects the other APIs that Hermes lacks.
+        'no-restricted-properties': [
+          'error',
+          ...['DisplayNames', 'Locale', 'RelativeTimeFormat'].map(property => ({
+            object: 'Intl',
+            property,
+            message: 'Hermes does not implement it.',
+          })),
+          {
+            property: 'formatToParts',
+            message: 'Hermes on iOS lacks it for numbers.',
+          },
+        ],
         'no-restricted-imports': [
           'error',
           {
