@@ -55,7 +55,9 @@ const expectPinsAndLines = async (page: Page) => {
   await expect(page.getByText(SCENE.creditText)).toBeInViewport();
 };
 
-test('streets from our tiles show under the pins and lines', async ({ page }) => {
+test('streets from our tiles show under the pins and lines', async ({
+  page,
+}) => {
   await openMap(page);
 
   await expectStreets(page);
@@ -82,7 +84,10 @@ test('offline, pins and lines still show', async ({ page, context }) => {
   await expectPinsAndLines(page);
 });
 
-test('streets appear once the connection returns', async ({ page, context }) => {
+test('streets appear once the connection returns', async ({
+  page,
+  context,
+}) => {
   await page.clock.install();
   await context.route(TILE_URL_PATTERN, route => route.abort());
   await openMap(page);
@@ -106,7 +111,9 @@ test('pins and the credit stay clear of the padding', async ({ page }) => {
 
   const uncoveredBottom = page.viewportSize()!.height - 500;
   expect(Math.min(...boxes.map(box => box.top))).toBeGreaterThan(100);
-  expect(Math.max(...boxes.map(box => box.bottom))).toBeLessThan(uncoveredBottom);
+  expect(Math.max(...boxes.map(box => box.bottom))).toBeLessThan(
+    uncoveredBottom,
+  );
 });
 
 test('pins follow the streets when the map is dragged', async ({ page }) => {
