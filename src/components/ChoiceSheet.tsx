@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme';
+import { normalizeSearchText } from '../utils/text';
 import { AppText } from './AppText';
 import { Divider } from './Card';
 import { ChoiceRow, type Choice } from './ChoiceRow';
@@ -26,12 +27,6 @@ interface ChoiceSheetProps<Value> extends ChoiceListProps<Value> {
   isSearchable?: boolean;
 }
 
-const normalizeText = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 const renderChoice = <Value,>(
   { value: optionValue, ...option }: Choice<Value>,
   { value, onChange }: ChoiceListProps<Value>,
@@ -47,10 +42,10 @@ const SearchableChoiceList = <Value,>(props: ChoiceListProps<Value>) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const normalizedQuery = normalizeText(query.trim());
+  const normalizedQuery = normalizeSearchText(query.trim());
   const matches = props.options
     .filter(({ label, description = '' }) =>
-      normalizeText(`${label} ${description}`).includes(normalizedQuery),
+      normalizeSearchText(`${label} ${description}`).includes(normalizedQuery),
     )
     .sort(
       (a, b) =>

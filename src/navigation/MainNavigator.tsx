@@ -1,5 +1,7 @@
+import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
+import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
-import { Stack, useScreenOptions } from './stack';
+import { MODAL_OPTIONS, Stack, useScreenOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 /** The screens of a signed-in owner who has finished setup. */
@@ -13,6 +15,12 @@ export const MainNavigator = () => {
       {/* Jobs */}
 
       {/* Clients and services */}
+      <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
+      <Stack.Screen
+        name="ClientForm"
+        component={ClientFormScreen}
+        options={MODAL_OPTIONS}
+      />
 
       {/* Payments */}
 

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 
+import { ClientsScreen } from '../screens/clients/ClientsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -14,6 +15,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export const TabNavigator = () => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     {/* Order: Home, Calendar, Clients, Earnings, Settings */}
+    <Tab.Screen name="Clients" component={ClientsScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );

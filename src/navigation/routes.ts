@@ -31,7 +31,8 @@ export type RootStackParamList = {
   Mileage: undefined;
 
   ClientDetail: { clientId: string };
-  ClientForm: { clientId?: string } | undefined;
+  /** `searchQuery` prefills the phone or name of a new client. */
+  ClientForm: { clientId?: string; searchQuery?: string } | undefined;
   ClientImport: undefined;
   Services: undefined;
   ServiceForm: { serviceId?: string } | undefined;

@@ -5,3 +5,5 @@ export { default as errors } from './errors.json';
 export { default as upgrade } from './upgrade.json';
 export { default as settings } from './settings.json';
 export { default as map } from './map.json';
+export { default as clients } from './clients.json';
+export { default as clientImport } from './clientImport.json';

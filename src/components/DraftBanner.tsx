@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { DraftForm } from '../hooks/useDraftForm';
+import { Banner } from './Banner';
+
+interface DraftBannerProps<Values extends FieldValues> {
+  form: DraftForm<Values>;
+  /** The values of the form without its draft. */
+  defaultValues: Values;
+}
+
+/** Says that a form shows a restored draft, and offers to drop it. */
+export const DraftBanner = <Values extends FieldValues>({
+  form,
+  defaultValues,
+}: DraftBannerProps<Values>) => {
+  const { t } = useTranslation();
+  const [isDiscarded, setIsDiscarded] = useState(false);
+
+  const discardDraft = () => {
+    form.reset(defaultValues);
+    form.discardDraft();
+    setIsDiscarded(true);
+  };
+
+  return form.isDraftRestored && !isDiscarded ? (
+    <Banner
+      icon="history"
+      message={t('common.draftRestored')}
+      action={{ label: t('common.discardDraft'), onPress: discardDraft }}
+    />
+  ) : null;
+};

@@ -1,0 +1,108 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Client } from '../../services/api/models';
+import { spacing } from '../../theme';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { ClientFields } from './ClientFields';
+import { ClientFormActions } from './ClientFormActions';
+import { ClientPickerList } from './ClientPickerList';
+import { useClientForm } from './useClientForm';
+
+interface ClientPickerSheetProps {
+  isOpen: boolean;
+  /** Also called after a choice. */
+  onClose: () => void;
+  onSelect: (client: Client) => void;
+}
+
+interface NewClientFormProps {
+  query: string;
+  onSelect: (client: Client) => void;
+  onBack: () => void;
+}
+
+const NewClientForm = ({ query, onSelect, onBack }: NewClientFormProps) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const clientForm = useClientForm({ searchQuery: query, onSaved: onSelect });
+
+  return (
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.form,
+        { paddingBottom: insets.bottom + spacing.lg },
+      ]}
+    >
+      <ClientFields clientForm={clientForm} isCompact />
+      <ClientFormActions
+        clientForm={clientForm}
+        existingClientLabel={t('clients.picker.useExisting')}
+        onSelectExisting={onSelect}
+      />
+      <Button
+        variant="plain"
+        size="compact"
+        label={t('clients.picker.backToList')}
+        onPress={onBack}
+      />
+    </BottomSheetScrollView>
+  );
+};
+
+/** Lets the user search for a client or create one without leaving the screen. */
+export const ClientPickerSheet = ({
+  isOpen,
+  onClose,
+  onSelect,
+}: ClientPickerSheetProps) => {
+  const { t } = useTranslation();
+  // Null while the list is shown.
+  const [newClientQuery, setNewClientQuery] = useState<string | null>(null);
+  const isCreating = newClientQuery !== null;
+
+  const closeSheet = () => {
+    setNewClientQuery(null);
+    onClose();
+  };
+
+  const selectClient = (client: Client) => {
+    closeSheet();
+    onSelect(client);
+  };
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={t(isCreating ? 'clients.form.newTitle' : 'clients.picker.title')}
+      isFullHeight
+    >
+      {isCreating ? (
+        <NewClientForm
+          query={newClientQuery}
+          onSelect={selectClient}
+          onBack={() => setNewClientQuery(null)}
+        />
+      ) : (
+        <ClientPickerList
+          onSelect={selectClient}
+          onCreate={setNewClientQuery}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  form: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+});

@@ -1,0 +1,4 @@
+/** The longest texts that the server accepts. */
+export const MAX_NAME_LENGTH = 120;
+export const MAX_SHORT_TEXT_LENGTH = 300;
+export const MAX_LONG_TEXT_LENGTH = 10_000;
