@@ -12,6 +12,7 @@ import {
 import { resumeApp } from '../store/resumeApp';
 import { tokenRejected } from '../store/sessionSlice';
 import { useLeaveAlerts } from './useLeaveAlerts';
+import { useTravelRecalculation } from './useTravelRecalculation';
 
 /** iOS reports `inactive` during system prompts and the app switcher; that is still foreground. */
 const useIsForeground = (): boolean => {
@@ -78,5 +79,6 @@ export const useBackgroundWork = (): void => {
 
   useLiveUpdates(isActive && isConnected);
   useSyncRetry(isActive && isConnected);
+  useTravelRecalculation(isActive);
   useLeaveAlerts();
 };

@@ -1,5 +1,8 @@
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
+import { JobDetailScreen } from '../screens/jobs/JobDetailScreen';
+import { MileageScreen } from '../screens/route/MileageScreen';
+import { RouteOfDayScreen } from '../screens/route/RouteOfDayScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { MODAL_OPTIONS, Stack, useScreenOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -13,6 +16,9 @@ export const MainNavigator = () => {
       <Stack.Screen name="Tabs" component={TabNavigator} />
 
       {/* Jobs */}
+      <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+      <Stack.Screen name="RouteOfDay" component={RouteOfDayScreen} />
+      <Stack.Screen name="Mileage" component={MileageScreen} />
 
       {/* Clients and services */}
       <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />

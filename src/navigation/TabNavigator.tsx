@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { ClientsScreen } from '../screens/clients/ClientsScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -16,6 +17,7 @@ export const TabNavigator = () => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     {/* Order: Home, Calendar, Clients, Earnings, Settings */}
     <Tab.Screen name="Clients" component={ClientsScreen} />
+    <Tab.Screen name="Home" component={HomeScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );

@@ -66,6 +66,9 @@ const selectTimeBlockSpans = createSelector(
   listSpans<TimeBlock>,
 );
 
+export const selectHasJobs = (state: RootState): boolean =>
+  selectJobSpans(state).length > 0;
+
 export const selectJobs = createSelector([selectJobSpans], spans =>
   [...spans].sort((a, b) => a.start - b.start).map(span => span.row),
 );
@@ -144,6 +147,9 @@ export const selectJobSyncState = (
 export const selectRefusedMutations = createSelector([selectQueue], queue =>
   queue.filter(mutation => mutation.status === 'refused'),
 );
+
+export const selectPendingEditCount = (state: RootState): number =>
+  state.queue.filter(mutation => mutation.status === 'pending').length;
 
 /** Counts the pending and the refused mutations: signing out would lose both. */
 export const selectUnsentEditCount = (state: RootState): number =>

@@ -4,10 +4,13 @@ import { toMilliseconds } from './time';
 export const getBalanceCents = (job: Job): number =>
   Math.max(job.totalCents - job.paidCents, 0);
 
+export const isChargeable = (job: Job): boolean =>
+  job.status !== 'canceled' &&
+  (job.paymentState === 'unpaid' || job.paymentState === 'pending');
+
 /** Whether the work is done and the client has yet to pay. */
 export const isOwed = (job: Job): boolean =>
-  job.status === 'completed' &&
-  (job.paymentState === 'unpaid' || job.paymentState === 'pending');
+  job.status === 'completed' && isChargeable(job);
 
 export const isUnstarted = (job: Job): boolean =>
   job.status === 'scheduled' || job.status === 'en_route';

@@ -79,6 +79,14 @@ export const getDrive = (job: Job): Drive | null =>
         isEstimated: job.isTravelEstimated,
       };
 
+export const sumDrives = (jobs: Job[]): Omit<Drive, 'isEstimated'> => ({
+  minutes: jobs.reduce((sum, job) => sum + (job.travelFromPrevMin ?? 0), 0),
+  distanceMeters: jobs.reduce(
+    (sum, job) => sum + (job.travelDistanceMeters ?? 0),
+    0,
+  ),
+});
+
 export const applyDrive = (job: Job, drive: Drive): Job => ({
   ...job,
   travelFromPrevMin: drive.minutes,

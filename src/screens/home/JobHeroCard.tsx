@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  Columns,
+  GradientBackground,
+  Icon,
+  Touchable,
+  type IconName,
+} from '../../components';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Job } from '../../services/api/models';
+import { createThemedStyles, radii, spacing } from '../../theme';
+
+interface JobHeroCardProps {
+  job: Job;
+  overline: string;
+  figure: string;
+  unit?: string;
+  countdown?: string;
+  detailIcon: IconName;
+  detail: string;
+}
+
+/** The gradient card of Home. Its text opens the job, and its children are the buttons. */
+export const JobHeroCard = ({
+  job,
+  overline,
+  figure,
+  unit,
+  countdown,
+  detailIcon,
+  detail,
+  children,
+}: PropsWithChildren<JobHeroCardProps>) => {
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const { formatTime } = useFormatter();
+
+  return (
+    <View style={styles.card}>
+      <GradientBackground />
+      <Touchable onPress={() => navigate('JobDetail', { jobId: job.id })}>
+        <View style={styles.topLine}>
+          <AppText variant="detail" color="onGradientSecondary">
+            {overline}
+          </AppText>
+          {countdown ? (
+            <View style={styles.countdown}>
+              <AppText variant="label" color="onBrandAccent" isTabular>
+                {countdown}
+              </AppText>
+            </View>
+          ) : null}
+        </View>
+        <AppText variant="figure" color="onGradient">
+          {figure}
+          {unit ? (
+            <AppText variant="heading" color="onGradient" style={styles.unit}>
+              {` ${unit}`}
+            </AppText>
+          ) : null}
+        </AppText>
+        <AppText variant="bodyStrong" color="onGradient" numberOfLines={3}>
+          {job.serviceName} · {job.clientName} · {formatTime(job.start)}
+        </AppText>
+        <View style={styles.detailLine}>
+          <Icon name={detailIcon} size={18} color="onGradientSecondary" />
+          <AppText
+            variant="detail"
+            color="onGradientSecondary"
+            style={styles.detail}
+          >
+            {detail}
+          </AppText>
+        </View>
+      </Touchable>
+      <Columns>{children}</Columns>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    gap: 14,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: colors.gradientEnd,
+  },
+  topLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  countdown: {
+    paddingVertical: 3,
+    paddingHorizontal: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.brandAccent,
+  },
+  // On iOS, a nested line height would override the figure's.
+  unit: { letterSpacing: 0, lineHeight: undefined },
+  detailLine: { flexDirection: 'row', gap: 6, marginTop: spacing.xs },
+  detail: { flex: 1 },
+}));

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Columns, type ButtonProps } from '../../components';
+import type { JobProgress } from '../../hooks/useJobProgress';
+import type { Job } from '../../services/api/models';
+import { isChargeable } from '../../utils/jobs';
+
+/** The job's next step, with the second most likely action before it. */
+export const JobFooter = ({
+  job,
+  progress,
+}: {
+  job: Job;
+  progress: JobProgress;
+}) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+
+  const charge: ButtonProps | null = isChargeable(job)
+    ? {
+        icon: 'qrcode',
+        label: t('day.action.charge'),
+        onPress: () => navigate('Charge', { jobId: job.id }),
+      }
+    : null;
+  const start: ButtonProps = {
+    icon: 'play',
+    label: t('day.action.start'),
+    onPress: () => progress.startJob(job),
+  };
+  const complete: ButtonProps = {
+    icon: 'check',
+    label: t('day.action.complete'),
+    onPress: () => progress.completeJob(job),
+  };
+  const restore: ButtonProps = {
+    icon: 'restore',
+    label: t('day.action.restore'),
+    onPress: () => progress.restoreJob(job),
+  };
+  const bookAgain: ButtonProps = {
+    icon: 'calendar-plus-outline',
+    label: t('day.action.bookAgain'),
+    onPress: () => navigate('JobForm', { templateJobId: job.id }),
+  };
+
+  const actionsByStatus: Record<
+    Job['status'],
+    [ButtonProps | null, ButtonProps]
+  > = {
+    scheduled: [charge, start],
+    en_route: [charge, start],
+    in_progress: [charge, complete],
+    completed: charge ? [bookAgain, charge] : [null, bookAgain],
+    canceled: [restore, bookAgain],
+  };
+  const [secondary, primary] = actionsByStatus[job.status];
+
+  return (
+    <Columns>
+      {secondary && <Button variant="secondary" {...secondary} />}
+      <Button {...primary} />
+    </Columns>
+  );
+};

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, JobPaymentBadge, ListCard, ListRow } from '../../components';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePayments } from '../../hooks/useRecords';
+import type { Job, Payment } from '../../services/api/models';
+import { spacing } from '../../theme';
+import { getBalanceCents, isChargeable } from '../../utils/jobs';
+
+const useLineItems = (job: Job) => {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const addOnCents = job.addOns.reduce((sum, item) => sum + item.priceCents, 0);
+  const serviceItem = {
+    name: job.serviceName,
+    priceCents: job.priceCents - addOnCents,
+  };
+  // A price edited to less than its add-ons cannot be split among them.
+  const items =
+    serviceItem.priceCents >= 0
+      ? [serviceItem, ...job.addOns]
+      : [
+          {
+            name: [serviceItem, ...job.addOns]
+              .map(({ name }) => name)
+              .join(' + '),
+            priceCents: job.priceCents,
+          },
+        ];
+  const taxItem = {
+    name: t(`jobDetail.tax.${job.taxMode}`, {
+      rate: formatNumber(job.taxRatePercent, 4),
+    }),
+    priceCents: job.taxCents,
+  };
+  return job.taxCents > 0 ? [...items, taxItem] : items;
+};
+
+const PaymentRow = ({ payment }: { payment: Payment }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { formatDateTime, formatMoney } = useFormatter();
+  const { id: paymentId, paidAt } = payment;
+  const amount = formatMoney(payment.totalCents);
+
+  return (
+    <ListRow
+      icon={paidAt ? 'receipt-text-outline' : 'timer-sand'}
+      tone={paidAt ? 'success' : 'travel'}
+      title={t(paidAt ? 'jobDetail.received' : 'jobDetail.requested', {
+        amount,
+      })}
+      subtitle={formatDateTime(paidAt ?? payment.createdAt)}
+      onPress={() =>
+        navigate(paidAt ? 'PaymentDetail' : 'PaymentStatus', { paymentId })
+      }
+    />
+  );
+};
+
+export const JobPaymentCard = ({ job }: { job: Job }) => {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const lineItems = useLineItems(job);
+  const payments = usePayments().filter(
+    ({ jobId, status }) =>
+      jobId === job.id && ['pending', 'succeeded', 'refunded'].includes(status),
+  );
+  const isPartlyPaid = isChargeable(job) && job.paidCents > 0;
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="cash"
+        tone="neutral"
+        title={formatMoney(job.totalCents)}
+        subtitle={
+          isPartlyPaid
+            ? t('jobDetail.balance', {
+                amount: formatMoney(getBalanceCents(job)),
+              })
+            : null
+        }
+        trailing={<JobPaymentBadge job={job} />}
+      />
+      {(job.addOns.length > 0 || job.taxCents > 0) && (
+        <View style={styles.lineItems}>
+          {lineItems.map(({ name, priceCents }, index) => (
+            <View key={index} style={styles.lineItem}>
+              <AppText
+                variant="detail"
+                color="textSecondary"
+                style={styles.name}
+              >
+                {name}
+              </AppText>
+              <AppText variant="detail" isTabular>
+                {formatMoney(priceCents)}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      {payments.map(payment => (
+        <PaymentRow key={payment.id} payment={payment} />
+      ))}
+    </ListCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  lineItems: { gap: spacing.xs, paddingVertical: spacing.md },
+  lineItem: { flexDirection: 'row', gap: spacing.md },
+  name: { flex: 1 },
+});

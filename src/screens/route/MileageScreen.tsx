@@ -1,0 +1,158 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  ErrorBanner,
+  ErrorState,
+  IconButton,
+  ListCard,
+  ProgressBar,
+  Screen,
+  ScreenHeader,
+  SkeletonList,
+} from '../../components';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useToday } from '../../hooks/useNow';
+import type { Schemas } from '../../services/api/models';
+import { spacing } from '../../theme';
+import { capitalize } from '../../utils/dateFormatter';
+
+const YearLog = ({ mileage }: { mileage: Schemas['MileageResponse'] }) => {
+  const { t } = useTranslation();
+  const { formatDate, formatDistance } = useFormatter();
+  const months = mileage.items.filter(month => month.jobCount > 0).reverse();
+  const longestMeters = Math.max(1, ...months.map(item => item.distanceMeters));
+  const jobCount = months.reduce((sum, month) => sum + month.jobCount, 0);
+
+  if (jobCount === 0) {
+    return (
+      <EmptyState
+        icon="counter"
+        tone="travel"
+        title={t('route.mileage.emptyTitle')}
+        message={t('route.mileage.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <Card>
+        <AppText variant="detail" color="textSecondary">
+          {t('route.mileage.total')}
+        </AppText>
+        <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          {formatDistance(mileage.distanceMeters)}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          {t('route.mileage.explanation', { count: jobCount })}
+        </AppText>
+      </Card>
+      <ListCard>
+        {months.map(month => {
+          const name = capitalize(formatDate(month.month, 'monthName'));
+          return (
+            <View key={month.month} style={styles.month}>
+              <View style={styles.line}>
+                <View style={styles.fill}>
+                  <AppText variant="bodyStrong">{name}</AppText>
+                  <AppText variant="detail" color="textSecondary">
+                    {t('route.mileage.jobs', { count: month.jobCount })} ·{' '}
+                    {t('route.mileage.days', { count: month.dayCount })}
+                  </AppText>
+                </View>
+                <AppText variant="bodyStrong" isTabular>
+                  {formatDistance(month.distanceMeters)}
+                </AppText>
+              </View>
+              <ProgressBar
+                color="travel"
+                label={name}
+                progress={month.distanceMeters / longestMeters}
+              />
+            </View>
+          );
+        })}
+      </ListCard>
+    </>
+  );
+};
+
+export const MileageScreen = () => {
+  const { t } = useTranslation();
+  const { files } = useDeviceServices();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
+  const currentYear = Number(useToday().slice(0, 4));
+  const [year, setYear] = useState(currentYear);
+  const { data, error, refetch } = useApiQuery('/mileage', { query: { year } });
+  const csvExport = useApiMutation(async api => {
+    const query = { from: `${year}-01-01`, to: `${year}-12-31` };
+    const text = await api.get('/mileage.csv', { query });
+    await files.exportFile({
+      name: `mileage-${year}.csv`,
+      mimeType: 'text/csv',
+      text,
+    });
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('route.mileage.title')} />}
+      onRefresh={refetch}
+      footer={
+        <>
+          <ErrorBanner
+            message={csvExport.error && getErrorMessage(csvExport.error)}
+          />
+          <Button
+            icon="export-variant"
+            label={t('route.mileage.export', { year })}
+            isLoading={csvExport.isPending}
+            isDisabled={!isOnline || !data?.distanceMeters}
+            onPress={() => csvExport.run()}
+          />
+        </>
+      }
+    >
+      <View style={styles.line}>
+        <IconButton
+          variant="plain"
+          icon="chevron-left"
+          label={t('route.mileage.previousYear')}
+          onPress={() => setYear(year - 1)}
+        />
+        <AppText variant="heading" align="center" style={styles.fill}>
+          {year}
+        </AppText>
+        <IconButton
+          variant="plain"
+          icon="chevron-right"
+          label={t('route.mileage.nextYear')}
+          isDisabled={year >= currentYear}
+          onPress={() => setYear(year + 1)}
+        />
+      </View>
+      {data && <YearLog mileage={data} />}
+      {!data && !error && <SkeletonList rowCount={5} />}
+      {!data && error && (
+        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  month: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+});
