@@ -49,15 +49,7 @@ def import_region(
     options = validate_options(options)
     started_at = time.monotonic()
     report_progress(f"Checking {extract_path.name}")
-    bounds = read_extract_bounds(extract_path)
-    region = Region(
-        **options._asdict(),
-        min_lat=bounds.bottom_left.lat,
-        min_lng=bounds.bottom_left.lon,
-        max_lat=bounds.top_right.lat,
-        max_lng=bounds.top_right.lon,
-    )
-    replace_region(session, region)
+    region = create_region(session, extract_path, options)
     for step_number, step in enumerate(IMPORT_STEPS, start=1):
         report_progress(f"[{step_number}/{len(IMPORT_STEPS)}] {step.label}")
         step.run(session, region, extract_path)
@@ -81,7 +73,16 @@ def validate_options(options: RegionOptions) -> RegionOptions:
     return RegionOptions(name, country, options.timezone)
 
 
-def replace_region(session: Session, region: Region) -> None:
+def create_region(session: Session, extract_path: Path, options: RegionOptions) -> Region:
+    """Insert the region's row, in place of any region of the same name."""
+    bounds = read_extract_bounds(extract_path)
+    region = Region(
+        **options._asdict(),
+        min_lat=bounds.bottom_left.lat,
+        min_lng=bounds.bottom_left.lon,
+        max_lat=bounds.top_right.lat,
+        max_lng=bounds.top_right.lon,
+    )
     try:
         delete_region(session, region.name)
         session.add(region)
@@ -90,6 +91,7 @@ def replace_region(session: Session, region: Region) -> None:
         if isinstance(error.orig, LockNotAvailable):
             raise RegionImportError(f"Another import of {region.name!r} is running.") from error
         raise
+    return region
 
 
 def delete_region(session: Session, name: str) -> bool:

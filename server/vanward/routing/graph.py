@@ -74,4 +74,5 @@ class RoadGraph:
 def expand_ranges(starts: IntArray, counts: IntArray) -> IntArray:
     """Concatenate range(start, start + count) for each start and count."""
     output_starts = np.cumsum(counts) - counts
-    return np.arange(counts.sum()) + np.repeat(starts - output_starts, counts)
+    values: IntArray = np.arange(counts.sum()) + np.repeat(starts - output_starts, counts)
+    return values

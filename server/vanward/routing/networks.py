@@ -13,6 +13,8 @@ from vanward.routing.paths import RoadPath, find_paths, measure_path
 from vanward.routing.snapping import RoadPosition, snap_point
 from vanward.routing.traffic import RoadLeg, get_slowdown_lookup
 
+TRIAL_LINK_COUNT = 20
+
 
 @dataclass(frozen=True, eq=False)
 class RoadNetwork:
@@ -84,3 +86,13 @@ def choose_network(origins: Positions, destinations: Positions) -> RoadNetwork |
         == network.graph.link_components[destination.link]
     }
     return min(offsets, key=offsets.__getitem__, default=None)
+
+
+def run_trial_search(network: RoadNetwork) -> None:
+    """Call each numba function once, which compiles it or loads it from the disk cache."""
+    graph = network.graph
+    snap_point(graph, network.region.center)
+    links = graph.index_links[:TRIAL_LINK_COUNT].tolist()
+    positions = [RoadPosition(link, fraction=0.5, offset_meters=0) for link in links]
+    for path in filter(None, find_paths(graph, positions[0], positions, is_reverse=False)):
+        measure_path(graph, path, get_slowdown_lookup(network.region.timezone))

@@ -9,7 +9,7 @@ from vanward.geo.travel import Leg, Point, PointPair, Route, estimate_leg, estim
 from vanward.regions.models import Region
 from vanward.regions.registry import RegionRegistry
 from vanward.routing.lines import trace_line
-from vanward.routing.networks import RoadNetwork, route_pairs
+from vanward.routing.networks import RoadNetwork, route_pairs, run_trial_search
 from vanward.routing.storage import load_road_graph
 
 logger = logging.getLogger(__name__)
@@ -40,7 +40,7 @@ class RoadSnapshot:
 
 
 class RoadPlanner:
-    """Thread-safe. It never raises: a failure is logged and answered with the straight line."""
+    """Thread-safe. A failure to route is logged and answered with the straight line."""
 
     def __init__(self, registry: RegionRegistry) -> None:
         self.registry = registry
@@ -74,9 +74,7 @@ class RoadPlanner:
         snapshot = self.get_snapshot()
         if snapshot is not previous_snapshot:
             for network in snapshot.networks:
-                graph = network.graph
-                segments = graph.index_segments[[0, len(graph.index_segments) // 100]]
-                self.find_route(*map(Point, graph.point_lats[segments], graph.point_lngs[segments]))
+                run_trial_search(network)
 
     def get_snapshot(self) -> RoadSnapshot:
         """Return the current snapshot, or the previous one while another thread loads it."""

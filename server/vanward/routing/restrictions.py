@@ -101,10 +101,10 @@ def add_edge_copies(turns: Turns, prohibited: set[EdgeSequence], edge_count: int
     copies = {prefix: edge_count + index for index, prefix in enumerate(sorted_prefixes)}
 
     to_edges = turns.to_edges.copy()
-    for prefix in (prefix for prefix in prefixes if len(prefix) == 2):
-        for index in turns.get_exit_indexes(prefix[0]):
-            if turns.to_edges[index] == prefix[1]:
-                to_edges[index] = copies[prefix]
+    for from_edge, via_edge in (prefix for prefix in prefixes if len(prefix) == 2):
+        for index in turns.get_exit_indexes(from_edge):
+            if turns.to_edges[index] == via_edge:
+                to_edges[index] = copies[from_edge, via_edge]
 
     added_turns = []
     for prefix, copy in copies.items():

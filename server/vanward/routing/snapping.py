@@ -56,7 +56,7 @@ def calculate_link_fraction(
 def calculate_cells(lats: FloatArray, lngs: FloatArray) -> IntArray:
     """Number the grid's cells row by row, so that the cells of one row are consecutive."""
     rows, columns = np.floor(lats * CELLS_PER_DEGREE), np.floor(lngs * CELLS_PER_DEGREE)
-    return (rows * CELLS_PER_ROW + columns).astype(np.int64)
+    return np.asarray(rows * CELLS_PER_ROW + columns, dtype=np.int64)
 
 
 @njit(cache=True)

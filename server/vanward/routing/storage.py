@@ -21,7 +21,7 @@ CHUNK_SIZE_BYTES = 1024 * 1024
 
 def import_road_graph(session: Session, region: Region, extract_path: Path) -> None:
     roads = read_roads(extract_path)
-    if not roads.way_ids:
+    if not any(profile.is_snappable for profile in roads.profiles):
         raise RegionImportError(f"{extract_path} contains no road that a car can use.")
     graph = build_road_graph(roads, region.country)
     with TemporaryFile() as archive:
