@@ -8,6 +8,7 @@ import uvicorn
 from dev.app import create_dev_app, create_dev_settings
 from dev.clock import AdjustableClock
 from dev.databases import create_database_if_missing, get_dev_database_url
+from dev.demo.seeding import add_demo_data
 from dev.fake_tables import create_fake_tables
 from dev.fakes import Fakes
 from dev.regions import import_bundled_region_if_missing
@@ -28,6 +29,7 @@ def run_dev_server(
     settings = create_dev_settings(database_url, public_url or f"http://localhost:{port}")
     app = create_dev_app(settings, Fakes(AdjustableClock()))
     import_bundled_region_if_missing(app.state.context.session_factory)
+    add_demo_data(app.state.context)
 
     typer.echo(f"API: {settings.public_url}")
     uvicorn.run(app, host=host, port=port, log_level="warning")

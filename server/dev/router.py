@@ -2,6 +2,7 @@
 
 from datetime import datetime
 
+from dev.demo.profiles import DEMO_PROFILES, SAMPLE_ADDRESSES
 from dev.fake_messaging import SentMessage
 from dev.fakes import CurrentFakes
 from vanward.schemas import ApiModel, Instant, ItemList
@@ -16,6 +17,25 @@ class ClockRequest(ApiModel):
 
 class ClockResponse(ApiModel):
     now: datetime
+
+
+class DemoLogin(ApiModel):
+    label: str
+    destination: str
+
+
+class DemoResponse(ApiModel):
+    logins: list[DemoLogin]
+    sample_addresses: tuple[str, ...]
+
+
+@router.get("/dev/demo")
+def get_demo() -> DemoResponse:
+    logins = [
+        DemoLogin(label=f"{profile.name} ({profile.plan})", destination=profile.destination)
+        for profile in DEMO_PROFILES
+    ]
+    return DemoResponse(logins=logins, sample_addresses=SAMPLE_ADDRESSES)
 
 
 @router.get("/dev/messages")
