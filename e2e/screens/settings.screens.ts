@@ -1,9 +1,72 @@
-import { captureScreen, test } from '../support';
+import { captureScreen, expect, test, toInstant } from '../support';
 
-test('settings', async ({ owner, phone, page }) => {
+test('settings on the pro plan', async ({ owner, phone, page }) => {
+  await owner.createService();
+  await owner.enablePayouts();
   await phone.launch(owner);
   await phone.openTab('Settings');
-  await captureScreen(page, 'settings');
+  await captureScreen(page, 'settings', { height: 1400 });
+
+  await phone.press('Shine On Detailing');
+  await captureScreen(page, 'settings-profile');
+  await phone.setOffline(true);
+  await captureScreen(page, 'settings-profile-offline');
+  await phone.setOffline(false);
+  await phone.press('Back');
+
   await phone.press('Appearance');
   await captureScreen(page, 'settings-appearance');
+  await phone.press('Back');
+
+  await phone.press('Language');
+  await captureScreen(page, 'settings-language');
+  await phone.press('Back');
+
+  await phone.press('Sign out');
+  await captureScreen(page, 'settings-sign-out');
+  await phone.press('Cancel');
+
+  await phone.press('Delete account');
+  await captureScreen(page, 'settings-delete-account');
+});
+
+test('settings on the free plan, with long names', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  await owner.api.patch('/business', {
+    name: 'Rivera Brothers Premium Mobile Detailing and Ceramic Coating',
+    ownerName: 'Samuel Alejandro Rivera de la Fuente Etcheverry',
+  });
+  await owner.setPlan('free');
+  const client = await owner.createClient();
+  const service = await owner.createService();
+  for (let day = 10; day <= 31; day++) {
+    await owner.createJob(
+      client,
+      service,
+      toInstant('14:00', `2027-01-${day}`),
+    );
+  }
+  await phone.launch(owner);
+  await phone.openTab('Settings');
+  await captureScreen(page, 'settings-free');
+
+  await phone.press('Booking link');
+  await captureScreen(page, 'settings-upgrade');
+});
+
+test('notifications', async ({ owner, phone, page }) => {
+  await phone.launch(owner, {
+    notificationPermission: 'undetermined',
+    areExactAlarmsAllowed: false,
+  });
+  await phone.openTab('Settings');
+  await phone.press('Notifications');
+  await captureScreen(page, 'settings-notifications-off');
+
+  await phone.press('Turn on alerts');
+  await expect(phone.getText('Alerts may come late.')).toBeVisible();
+  await captureScreen(page, 'settings-notifications-on');
 });

@@ -6,3 +6,5 @@ export * from './owner';
 export * from './phone';
 export * from './sampleData';
 export * from './screenshots';
+export * from './setup';
+export * from './signIn';

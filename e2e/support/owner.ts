@@ -63,8 +63,7 @@ export const signInOwner = async (destination = generateEmail()) => {
 
 export type Owner = Awaited<ReturnType<typeof signInOwner>>;
 
-/** Creates a business on the pro plan that has finished setup and has no other data. */
-export const createOwner = async (): Promise<Owner> => {
+export const createOwnerAtLogoStep = async () => {
   const owner = await signInOwner();
   await owner.api.patch('/business', {
     name: 'Shine On Detailing',
@@ -73,6 +72,12 @@ export const createOwner = async (): Promise<Owner> => {
     timezone: TIMEZONE,
     currency: 'USD',
   });
+  return owner;
+};
+
+/** Creates a business on the pro plan that has finished setup and has no other data. */
+export const createOwner = async (): Promise<Owner> => {
+  const owner = await createOwnerAtLogoStep();
   await owner.api.post('/business/setup/complete');
   await owner.setPlan('pro');
   return owner;

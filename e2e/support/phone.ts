@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 import {
   DEVICE_STATE_KEY,
@@ -83,6 +83,16 @@ export class Phone {
     const input = this.page.getByLabel('Picker value');
     await input.fill(value);
     await input.press('Enter');
+  }
+
+  /** Presses a button that opens a picker, and chooses `file` in it. */
+  async pickFile(
+    buttonName: string,
+    file: Parameters<FileChooser['setFiles']>[0],
+  ) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.press(buttonName);
+    await (await fileChooser).setFiles(file);
   }
 
   /** Matches only the screen in front, not the mounted screens behind it. */

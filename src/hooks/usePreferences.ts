@@ -21,12 +21,19 @@ export const usePreferences = () => {
   };
 };
 
-/** The chosen language, else the phone's, else English. */
-export const useLanguage = (): Language => {
-  const services = useDeviceServices();
-  const preference = useAppSelector(state => state.preferences.language);
+/** Returns the chosen language, else the phone's, else English. */
+export const resolveLanguage = (
+  preference: LanguagePreference,
+  deviceLanguageTag: string,
+): Language => {
   if (preference !== 'system') {
     return preference;
   }
-  return /^es\b/.test(services.getLocale().languageTag) ? 'es' : 'en';
+  return /^es\b/.test(deviceLanguageTag) ? 'es' : 'en';
+};
+
+export const useLanguage = (): Language => {
+  const services = useDeviceServices();
+  const preference = useAppSelector(state => state.preferences.language);
+  return resolveLanguage(preference, services.getLocale().languageTag);
 };

@@ -13,6 +13,8 @@ declare module 'i18next' {
   }
 }
 
+export const NATIVE_LANGUAGE_NAMES = { en: 'English', es: 'Español' };
+
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({

@@ -1,10 +1,14 @@
+import { BusinessProfileScreen } from '../screens/business/BusinessProfileScreen';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
 import { JobDetailScreen } from '../screens/jobs/JobDetailScreen';
 import { MileageScreen } from '../screens/route/MileageScreen';
 import { RouteOfDayScreen } from '../screens/route/RouteOfDayScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
+import { LanguageScreen } from '../screens/settings/LanguageScreen';
+import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
 import { MODAL_OPTIONS, Stack, useScreenOptions } from './stack';
+import { Stack, useScreenOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 /** The screens of a signed-in owner who has finished setup. */
@@ -34,6 +38,9 @@ export const MainNavigator = () => {
 
       {/* Settings */}
       <Stack.Screen name="Appearance" component={AppearanceScreen} />
+      <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
+      <Stack.Screen name="Language" component={LanguageScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
     </Stack.Navigator>
   );
 };

@@ -2,13 +2,29 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { useOptionalBusiness } from '../hooks/useRecords';
 import { useSession } from '../hooks/useSession';
+import { BusinessUnavailableScreen } from '../screens/auth/BusinessUnavailableScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useThemeTokens } from '../theme';
 import { MainNavigator } from './MainNavigator';
+import { SetupNavigator } from './SetupNavigator';
 
 const CurrentFlow = () => {
   const { session } = useSession();
-  return session ? <MainNavigator /> : null;
+  const business = useOptionalBusiness();
+
+  if (!session) {
+    return <SignInScreen />;
+  }
+  if (!business) {
+    return <BusinessUnavailableScreen />;
+  }
+  return business.setupState === 'complete' ? (
+    <MainNavigator />
+  ) : (
+    <SetupNavigator setupState={business.setupState} />
+  );
 };
 
 export const RootNavigator = () => {

@@ -11,7 +11,6 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  SignIn: undefined;
   SetupProfile: undefined;
   SetupLocation: undefined;
   SetupLogo: undefined;

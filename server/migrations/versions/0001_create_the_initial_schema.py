@@ -226,12 +226,12 @@ def upgrade() -> None:
     op.create_table(
         "booking_slugs",
         sa.Column("slug", sa.Text(), nullable=False),
-        sa.Column("business_id", sa.Text(), nullable=False),
+        sa.Column("business_id", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["business_id"],
             ["businesses.id"],
             name=op.f("fk_booking_slugs_business_id"),
-            ondelete="CASCADE",
+            ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("slug", name=op.f("pk_booking_slugs")),
     )

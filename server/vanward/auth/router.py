@@ -2,6 +2,7 @@ from sqlalchemy import delete
 
 from vanward.auth.accounts import get_or_create_business
 from vanward.auth.codes import RESEND_DELAY, consume_code, issue_code
+from vanward.auth.deletion import delete_account
 from vanward.auth.dependencies import CurrentBusiness, SessionId
 from vanward.auth.models import User, UserSession
 from vanward.auth.schemas import (
@@ -11,7 +12,7 @@ from vanward.auth.schemas import (
     VerifyRequest,
     VerifyResponse,
 )
-from vanward.auth.sessions import create_session_token
+from vanward.auth.sessions import authenticate_session, create_session_token
 from vanward.rate_limits.counters import RateLimit, enforce_rate_limit
 from vanward.rate_limits.dependencies import Caller
 from vanward.web.dependencies import Context, DatabaseSession
@@ -56,3 +57,9 @@ def get_session(business: CurrentBusiness, session: DatabaseSession) -> SessionR
 @router.delete("/session", status_code=204)
 def revoke_session(_: CurrentBusiness, session_id: SessionId, session: DatabaseSession) -> None:
     session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+@router.delete("/account", status_code=204)
+def delete_own_account(session_id: SessionId, session: DatabaseSession, context: Context) -> None:
+    # CurrentBusiness would store an idempotency record, which must belong to a business.
+    delete_account(session, authenticate_session(session, context, session_id))

@@ -106,8 +106,9 @@ class BookingSlug(Base):
     __tablename__ = "booking_slugs"
 
     slug: Mapped[str] = mapped_column(primary_key=True)
-    business_id: Mapped[str] = mapped_column(
-        ForeignKey(Business.id, ondelete="CASCADE"), index=True
+    # None after the account is deleted. The name stays taken, because links to it still exist.
+    business_id: Mapped[str | None] = mapped_column(
+        ForeignKey(Business.id, ondelete="SET NULL"), index=True
     )
 
 

@@ -1,24 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, ListRow, Screen, ScreenHeader } from '../../components';
+import { Screen, ScreenHeader } from '../../components';
+import { useRefresh } from '../../hooks/useRefresh';
+import { AccountSection } from './AccountSection';
+import { BusinessCard } from './BusinessCard';
+import { MoneySection, RecordsSection, WorkSection } from './BusinessSections';
+import { PhoneSection } from './PhoneSection';
 
 export const SettingsScreen = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { refresh } = useRefresh();
+
   return (
     <Screen
       header={
         <ScreenHeader variant="large" title={t('common.tabs.Settings')} />
       }
+      onRefresh={refresh}
     >
-      <ListCard>
-        <ListRow
-          icon="theme-light-dark"
-          title={t('settings.appearance.title')}
-          onPress={() => navigation.navigate('Appearance')}
-        />
-      </ListCard>
+      <BusinessCard />
+      <WorkSection />
+      <MoneySection />
+      <RecordsSection />
+      <PhoneSection />
+      <AccountSection />
     </Screen>
   );
 };

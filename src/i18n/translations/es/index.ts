@@ -10,3 +10,6 @@ export { default as clientImport } from './clientImport.json';
 export { default as route } from './route.json';
 export { default as settings } from './settings.json';
 export { default as upgrade } from './upgrade.json';
+export { default as signIn } from './signIn.json';
+export { default as setup } from './setup.json';
+export { default as business } from './business.json';

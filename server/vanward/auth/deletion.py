@@ -1,0 +1,13 @@
+from sqlalchemy import delete
+from sqlalchemy.orm import Session
+
+from vanward.auth.models import User
+from vanward.businesses.locking import lock_business
+from vanward.businesses.models import Business
+
+
+def delete_account(session: Session, business: Business) -> None:
+    """Delete the owner. Foreign keys cascade to the sessions, the business and all its rows."""
+    # Waits for writes in progress, and notifies the owner's other phones, which then get a 401.
+    lock_business(session, business.id)
+    session.execute(delete(User).where(User.id == business.owner_user_id))

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState, Screen } from '../../components';
+import { useRefresh } from '../../hooks/useRefresh';
+
+/** Shown to a signed-in user until the first sync succeeds. */
+export const BusinessUnavailableScreen = () => {
+  const { t } = useTranslation();
+  const { isRefreshing, refresh } = useRefresh();
+
+  return (
+    <Screen contentStyle={styles.content}>
+      <EmptyState
+        icon="cloud-sync-outline"
+        title={t('signIn.firstSync.title')}
+        message={t('signIn.firstSync.message')}
+        action={{
+          label: t('common.retry'),
+          icon: 'refresh',
+          isLoading: isRefreshing,
+          onPress: refresh,
+        }}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

@@ -1,0 +1,121 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AddressField,
+  Button,
+  ErrorBanner,
+  NeedsConnectionBanner,
+  Screen,
+  ScreenHeader,
+  showToast,
+} from '../../components';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useBusiness } from '../../hooks/useRecords';
+import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { LogoErrorBanner, LogoPicker } from './LogoPicker';
+import { NameFields } from './NameFields';
+import { RegionalFields } from './RegionalFields';
+import {
+  toLocationPatch,
+  toNamesPatch,
+  useBusinessForm,
+} from './useBusinessForm';
+import { useLogoUpload } from './useLogoUpload';
+
+const LogoSection = () => {
+  const { t } = useTranslation();
+  const { logoUrl } = useBusiness();
+  const getErrorMessage = useErrorMessage();
+  const upload = useLogoUpload();
+  const removal = useApiMutation(api => api.delete('/business/logo'));
+
+  return (
+    <View>
+      <LogoPicker upload={upload} size={96} />
+      <View style={styles.logoActions}>
+        <Button
+          variant="plain"
+          size="compact"
+          label={t(logoUrl ? 'business.logo.change' : 'business.logo.add')}
+          isDisabled={upload.isUploading}
+          onPress={upload.pickLogo}
+        />
+        {logoUrl && (
+          <Button
+            variant="destructivePlain"
+            size="compact"
+            label={t('business.logo.remove')}
+            isLoading={removal.isPending}
+            onPress={removal.run}
+          />
+        )}
+      </View>
+      {upload.error && (
+        <LogoErrorBanner error={upload.error} onRetry={upload.retryUpload} />
+      )}
+      <ErrorBanner message={removal.error && getErrorMessage(removal.error)} />
+    </View>
+  );
+};
+
+export const BusinessProfileScreen = ({
+  navigation,
+}: RootScreenProps<'BusinessProfile'>) => {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { form, saveForm, isSaving, errorMessage } = useBusinessForm({
+    draftKey: 'business:profile',
+    toPatch: values => ({
+      ...toNamesPatch(values),
+      ...toLocationPatch(values),
+    }),
+    onSaved: () => {
+      showToast(t('business.saved'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('business.title')} />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <ErrorBanner message={isOnline ? errorMessage : null} />
+          <Button
+            label={t('common.save')}
+            isLoading={isSaving}
+            isDisabled={!isOnline}
+            onPress={saveForm}
+          />
+        </>
+      }
+    >
+      {!isOnline && <NeedsConnectionBanner />}
+      <LogoSection />
+      <NameFields form={form} />
+      <AddressField
+        variant="sheet"
+        control={form.control}
+        name="baseAddress"
+        label={t('business.baseAddress.label')}
+        hint={t('business.baseAddress.hint')}
+        onSelect={({ timezone }) => form.setValue('timezone', timezone)}
+      />
+      <RegionalFields control={form.control} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  logoActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+});
