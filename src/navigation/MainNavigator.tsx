@@ -8,7 +8,6 @@ import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
 import { MODAL_OPTIONS, Stack, useScreenOptions } from './stack';
-import { Stack, useScreenOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 /** The screens of a signed-in owner who has finished setup. */
