@@ -1,9 +1,13 @@
 import { BusinessProfileScreen } from '../screens/business/BusinessProfileScreen';
+import { ClientImportScreen } from '../screens/clientImport/ClientImportScreen';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
 import { JobDetailScreen } from '../screens/jobs/JobDetailScreen';
 import { MileageScreen } from '../screens/route/MileageScreen';
 import { RouteOfDayScreen } from '../screens/route/RouteOfDayScreen';
+import { DataExportScreen } from '../screens/dataExport/DataExportScreen';
+import { ServiceFormScreen } from '../screens/services/ServiceFormScreen';
+import { ServicesScreen } from '../screens/services/ServicesScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
@@ -24,6 +28,14 @@ export const MainNavigator = () => {
       <Stack.Screen name="Mileage" component={MileageScreen} />
 
       {/* Clients and services */}
+      <Stack.Screen name="ClientImport" component={ClientImportScreen} />
+      <Stack.Screen name="DataExport" component={DataExportScreen} />
+      <Stack.Screen name="Services" component={ServicesScreen} />
+      <Stack.Screen
+        name="ServiceForm"
+        component={ServiceFormScreen}
+        options={MODAL_OPTIONS}
+      />
       <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
       <Stack.Screen
         name="ClientForm"

@@ -64,6 +64,13 @@ def test_a_file_as_people_save_it_reads_like_a_clean_one(variant):
     ]
 
 
+def test_utf_8_with_mixed_scripts_is_not_read_as_a_windows_code_page():
+    name = "韩哀猾林韩哀猾林韩哀"
+    content = read_sample("jobber").replace("Zoë Müller", name).encode()
+
+    assert read_records(read_table(content))[0].name == name
+
+
 @pytest.mark.parametrize(
     ("header", "expected_field"),
     [
@@ -102,6 +109,10 @@ REFUSED_FILES = {
 @pytest.mark.parametrize("expected_code", REFUSED_FILES)
 def test_an_unusable_file_is_refused_with_its_cause(owner, expected_code):
     assert upload_file(owner, REFUSED_FILES[expected_code]).json()["code"] == expected_code
+
+
+def test_a_file_of_zero_bytes_is_refused_as_empty(owner):
+    assert upload_file(owner, b"").json()["code"] == "import_file_empty"
 
 
 def test_an_unclosed_quotation_mark_is_reported_with_its_row(owner):

@@ -35,8 +35,13 @@ def test_the_mobile_phone_is_preferred(owner):
     assert (row["phoneE164"], row["notes"]) == ("+12125550142", "Phone: 212-555-0100")
 
 
-def test_a_phone_that_was_stored_as_a_number_is_read(owner):
-    assert preview_rows(owner, "Name,Phone\nZoë,2125550142.0\n")[0]["phoneE164"] == "+12125550142"
+@pytest.mark.parametrize("phone", ["2125550142.0", "2,125,550,142"])
+def test_a_phone_that_was_stored_as_a_number_is_read(owner, phone):
+    assert preview_rows(owner, f"Name;Phone\nZoë;{phone}\n")[0]["phoneE164"] == "+12125550142"
+
+
+def test_a_divider_row_is_not_a_client(owner):
+    assert preview_rows(owner, "Name\n-----\n")[0]["skipReason"] == "name_missing"
 
 
 def test_a_fax_number_is_never_the_phone(owner):

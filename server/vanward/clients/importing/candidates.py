@@ -18,8 +18,8 @@ from vanward.geo.schemas import Address, AddressPrecision
 from vanward.i18n.translation import translate
 from vanward.schemas import MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH
 
-# What a spreadsheet appends to a phone that it stored as a number.
-DECIMAL_SUFFIX_PATTERN = re.compile(r"(?<=\d{7})\.0+$")
+# What a spreadsheet adds to a phone that it stored as a number.
+NUMBER_FORMAT_PATTERN = re.compile(r",|(?<=\d{7})\.0+$")
 
 
 @dataclass
@@ -40,7 +40,7 @@ def build_candidate(context: AppContext, business: Business, record: Record) -> 
     candidate = Candidate(record.row_number, record.name, record.is_inactive)
     candidate.phone_e164, other_phones = select_first_valid(
         record.phones,
-        lambda text: normalize_phone(DECIMAL_SUFFIX_PATTERN.sub("", text), business.country),
+        lambda text: normalize_phone(NUMBER_FORMAT_PATTERN.sub("", text), business.country),
     )
     candidate.email, other_emails = select_first_valid(record.emails, normalize_email)
     if record.addresses:

@@ -101,7 +101,7 @@ def build_candidates(
 
 
 def get_skip_reason(candidate: Candidate, options: ImportOptions) -> SkipReason | None:
-    if not candidate.name:
+    if not any(char.isalnum() for char in candidate.name):
         return SkipReason.NAME_MISSING
     if len(candidate.name) > MAX_NAME_LENGTH:
         return SkipReason.NAME_TOO_LONG

@@ -38,6 +38,7 @@ EMAIL_RANKS = {r"additional|other|work|[2-9]": 1, "": 0}
 GOOGLE_SEPARATOR = ":::"
 VALUE_SEPARATOR_PATTERN = re.compile(r":::|[;,|\n]| / ")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+?\d+", re.IGNORECASE)
+GROUPED_NUMBER_PATTERN = re.compile(r"\d{1,3}(,\d{3})+")
 EMPTY_MARKERS = {"-", "--", "–", "—", "?", "n/a", "#n/a", "na", "nan", "none", "null"}
 TRUE_VALUES = {"true", "yes", "y", "1", "verdadero", "sí", "si"}
 
@@ -121,7 +122,8 @@ def get_cell_index(cell: tuple[Column, str]) -> int:
 
 
 def split_values(text: str) -> list[str]:
-    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+    """Split a cell of several values. The commas of a spreadsheet's number format split nothing."""
+    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text) or GROUPED_NUMBER_PATTERN.fullmatch(text):
         return [text]
     return [value.strip() for value in VALUE_SEPARATOR_PATTERN.split(text) if value.strip()]
 

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 import re
 import unicodedata
 from collections.abc import Iterator
@@ -27,7 +28,8 @@ MAX_ROW_COUNT = 10_000
 MAX_HEADER_LINE_NUMBER = 30
 MAX_HEADER_LENGTH = 50_000
 
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
+# In order of preference: most UTF-8 is also valid cp1252, but rarely the reverse.
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
 # ZIP (.xlsx, .ods, .numbers) and OLE (.xls).
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
@@ -85,7 +87,8 @@ def decode_text(content: bytes) -> str:
             f"file exceeds {MAX_FILE_MEGABYTES} MB; split it into several files",
             limit=MAX_FILE_MEGABYTES,
         )
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None or "\x00" in (text := str(match)) or text.startswith("%PDF"):
         raise InvalidInputError(ErrorCode.IMPORT_FILE_NOT_CSV, "file is not CSV text")
     if text.lstrip().upper().startswith("BEGIN:VCARD"):

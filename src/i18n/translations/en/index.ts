@@ -13,3 +13,5 @@ export { default as upgrade } from './upgrade.json';
 export { default as signIn } from './signIn.json';
 export { default as setup } from './setup.json';
 export { default as business } from './business.json';
+export { default as services } from './services.json';
+export { default as dataExport } from './dataExport.json';
