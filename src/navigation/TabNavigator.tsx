@@ -16,8 +16,8 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export const TabNavigator = () => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     {/* Order: Home, Calendar, Clients, Earnings, Settings */}
-    <Tab.Screen name="Clients" component={ClientsScreen} />
     <Tab.Screen name="Home" component={HomeScreen} />
+    <Tab.Screen name="Clients" component={ClientsScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );

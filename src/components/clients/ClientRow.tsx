@@ -13,6 +13,8 @@ interface ClientRowProps {
   onPress: () => void;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const ClientRow = ({
   client,
   subtitle,
@@ -21,7 +23,7 @@ export const ClientRow = ({
 }: ClientRowProps) => {
   const { formatPhone } = useFormatter();
   const contact = client.phoneE164
-    ? formatPhone(client.phoneE164)
+    ? formatPhone(client.phoneE164).replaceAll(' ', NO_BREAK_SPACE)
     : client.email;
   const details = [client.address?.text, contact].filter(Boolean).join(' · ');
 

@@ -102,7 +102,7 @@ export const ClientsScreen = () => {
       trailing={
         <>
           <IconButton
-            icon="tray-arrow-down"
+            icon="account-arrow-down-outline"
             label={t('clientImport.title')}
             onPress={openImport}
           />
