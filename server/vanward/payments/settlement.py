@@ -44,6 +44,9 @@ def apply_charge(session: Session, context: AppContext, payment: Payment, charge
 
     payment.was_declined = charge.was_declined
     payment.is_processing = charge.state is ChargeState.PROCESSING
+    if payment.is_processing:
+        # Polling may have ended already, if this report is outdated.
+        payment.next_poll_at = context.clock()
     if charge.state is ChargeState.SUCCEEDED and not payment.paid_at:
         confirm_payment(session, context, business, payment, charge.paid_at or context.clock())
     elif payment.status is PaymentStatus.PENDING:

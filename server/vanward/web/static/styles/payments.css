@@ -7,6 +7,10 @@
   text-align: center;
 }
 
+.payment-heading .amount {
+  font-size: min(2.75rem, 11.5vw);
+}
+
 .payment-form {
   flex: 1;
 }
