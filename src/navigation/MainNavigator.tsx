@@ -1,5 +1,8 @@
 import { BusinessProfileScreen } from '../screens/business/BusinessProfileScreen';
 import { ClientImportScreen } from '../screens/clientImport/ClientImportScreen';
+import { AvailabilityScreen } from '../screens/booking/AvailabilityScreen';
+import { BookingLinkScreen } from '../screens/booking/BookingLinkScreen';
+import { DaysOffScreen } from '../screens/booking/DaysOffScreen';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
 import { JobDetailScreen } from '../screens/jobs/JobDetailScreen';
@@ -46,6 +49,9 @@ export const MainNavigator = () => {
       {/* Payments */}
 
       {/* Booking */}
+      <Stack.Screen name="Availability" component={AvailabilityScreen} />
+      <Stack.Screen name="DaysOff" component={DaysOffScreen} />
+      <Stack.Screen name="BookingLink" component={BookingLinkScreen} />
 
       {/* Settings */}
       <Stack.Screen name="Appearance" component={AppearanceScreen} />

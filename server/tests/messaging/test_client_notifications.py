@@ -124,7 +124,5 @@ def test_start_undoes_stop(app, visitor):
     assert len(list_texts(app)) == 1
 
 
-def test_a_reply_needs_the_gateway_token(api):
-    params = {"token": "wrong", "sender": CLIENT_PHONE, "text": "START"}
-
-    assert api.post("/sms/replies", params=params).status_code == 401
+def test_a_reply_needs_the_gateway_token(visitor):
+    assert visitor.reply_by_sms("START", token="wrong").status_code == 401

@@ -70,6 +70,6 @@ class Visitor(TestClient):
     def book(self, time="10:00", day=MONDAY, **fields):
         return read_json(self.submit_booking(time, day, **fields))
 
-    def reply_by_sms(self, text, sender=CLIENT_PHONE):
-        params = {"token": "dev", "sender": sender, "text": text}
-        read_json(self.post("/sms/replies", params=params))
+    def reply_by_sms(self, text, sender=CLIENT_PHONE, token="dev"):
+        headers = {"X-Kannel-From": sender, "Content-Type": "text/plain"}
+        return self.post("/sms/replies", content=text, headers=headers, auth=("kannel", token))

@@ -34,6 +34,8 @@ def build_script_data(request: Request, business: Business, now: datetime) -> di
     return {
         "slug": business.slug,
         "locale": str(formatter.locale).replace("_", "-"),
+        # Browsers and Babel can disagree about a locale's clock, and one page uses both.
+        "hourCycle": "h23" if "H" in formatter.locale.time_formats["short"].pattern else "h12",
         "timeZone": business.timezone,
         "zoneName": formatter.format_zone_name(),
         "currency": business.currency,

@@ -59,7 +59,8 @@ def build_job_message(
         formatter,
         public_url,
         title=formatter.translate(f"notification.{event}Title"),
-        summary=summary,
+        # Only the arrival time is missing from the title and the table.
+        summary=summary if event is JobEvent.ON_MY_WAY else None,
         job=job,
         service=describe_service(job),
         manage_url=manage_url,

@@ -15,3 +15,6 @@ export { default as setup } from './setup.json';
 export { default as business } from './business.json';
 export { default as services } from './services.json';
 export { default as dataExport } from './dataExport.json';
+export { default as availability } from './availability.json';
+export { default as daysOff } from './daysOff.json';
+export { default as bookingLink } from './bookingLink.json';

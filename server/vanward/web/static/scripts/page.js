@@ -22,7 +22,10 @@ export function formatInstant(instant, options) {
 }
 
 export function formatTime(instant) {
-  return formatInstant(instant, { timeStyle: 'short' });
+  return formatInstant(instant, {
+    timeStyle: 'short',
+    hourCycle: page.hourCycle,
+  });
 }
 
 /** `day` is YYYY-MM-DD, which Date parses as midnight UTC. */

@@ -249,7 +249,10 @@ export class SlotPicker {
       const key = reason === 'noTimesThisWeek' ? 'showNextFreeDay' : 'retry';
       const attributes = { class: 'button button-tonal', type: 'button' };
       const button = createElement('button', attributes, translate(key));
-      button.onclick = () => this.load(this.start);
+      button.onclick = () => {
+        this.lastLoadedDay = page.lastDay;
+        this.load(this.start);
+      };
       message.append(button);
     }
     getElement('times').replaceChildren(message);

@@ -52,16 +52,20 @@
 }
 
 .text-button {
+  display: inline-flex;
   flex: none;
+  align-items: center;
+  justify-content: center;
   min-width: 44px;
   min-height: 44px;
   color: var(--primary);
   font-size: 0.875rem;
   font-weight: 600;
+  text-decoration: none;
 }
 
 button:enabled:active,
-a.button:active {
+a:active {
   opacity: 0.7;
 }
 

@@ -35,7 +35,7 @@
 
 .times {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(5.25rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(max(5.25rem, 22%), 1fr));
   gap: 8px;
 }
 
@@ -92,8 +92,11 @@
   font-weight: 400;
 }
 
-.choice:has(:disabled) span {
-  text-decoration: line-through;
+.choice .day-state {
+  position: absolute;
+  inset: auto 0 -4px;
+  color: var(--warning);
+  font-weight: 600;
 }
 
 .choice input:disabled {

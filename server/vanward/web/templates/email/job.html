@@ -2,13 +2,16 @@
 {% from 'email/components.html' import button, details %}
 {% block title %}{{ title }}{% endblock %}
 {% block content %}
+{% if summary %}
 <p style="margin:0">{{ summary }}</p>
+{% endif %}
 {{ details([
   (t('notification.nameLabel'), job.client_name),
   (t('notification.serviceLabel'), service),
   (t('notification.dateLabel'), formatter.format_day(job.start)),
   (t('notification.timeLabel'), formatter.format_time_range(job.start, job.end)),
   (t('notification.addressLabel'), job.address.full_text),
+  (t('booking.total'), formatter.format_money(job.total_cents)),
 ]) }}
 {% if manage_url %}
 {{ button(t('notification.viewBooking'), manage_url) }}

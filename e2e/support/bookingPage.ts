@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+
+import { API_URL } from './environment';
+import { generatePhone, type Owner } from './owner';
+import { ADDRESSES, toInstant } from './sampleData';
+
+export const ADD_ONS = [
+  { id: 'suv', name: 'SUV or truck', priceCents: 3000, durationMin: 20 },
+  { id: 'pet', name: 'Pet hair', priceCents: 2500, durationMin: 15 },
+];
+
+/** Books through the API, as another visitor would. */
+export const createBooking = async (
+  owner: Owner,
+  serviceId: string,
+  clockTime: string,
+  date: string,
+) => {
+  const { slug } = await owner.getBusiness();
+  return owner.api.post<{ id: string; manageUrl: string }>(
+    `/public/${slug}/bookings`,
+    {
+      serviceId,
+      start: toInstant(clockTime, date),
+      name: 'Tom Becker',
+      phone: generatePhone(),
+      address: ADDRESSES.centro,
+    },
+  );
+};
+
+/** Drives the public booking and manage pages in `page`. */
+export class BookingPage {
+  constructor(readonly page: Page) {}
+
+  async open(owner: Owner) {
+    const { slug } = await owner.getBusiness();
+    await this.page.goto(`${API_URL}/b/${slug}`);
+  }
+
+  press(name: string | RegExp) {
+    const { page } = this;
+    return page
+      .getByRole('button', { name })
+      .or(page.getByRole('link', { name }))
+      .click();
+  }
+
+  /** `name` is the start of a day's or a time's label. */
+  getChoice(name: string) {
+    return this.page.getByRole('radio', { name: new RegExp(`^${name}`) });
+  }
+
+  async chooseTime(name: string) {
+    await this.getChoice(name).check();
+    await this.page.locator('#confirm-time').click();
+  }
+
+  getField(name: string) {
+    return this.page.getByRole('textbox', { name });
+  }
+
+  async chooseAddress(text: string) {
+    await this.page.getByRole('combobox').fill(text);
+    await this.page.getByRole('option', { name: text }).first().click();
+  }
+
+  async fillDetails(phone = generatePhone()) {
+    await this.getField('Name').fill('Priya Nair');
+    await this.getField('Mobile number').fill(phone);
+    await this.chooseAddress(ADDRESSES.pocitos.text);
+  }
+
+  getHeading() {
+    return this.page.getByRole('heading', { level: 1 });
+  }
+}

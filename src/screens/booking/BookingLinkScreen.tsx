@@ -1,0 +1,159 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Columns,
+  EmptyState,
+  NeedsConnectionBanner,
+  ProBenefitList,
+  QrCode,
+  Screen,
+  ScreenHeader,
+  SelectField,
+  showToast,
+} from '../../components';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import {
+  useAvailability,
+  useBusiness,
+  useServices,
+} from '../../hooks/useRecords';
+import { spacing } from '../../theme';
+import { BookingSwitchCard } from './BookingSwitchCard';
+import { LinkNameSheet } from './LinkNameSheet';
+
+const MAX_QR_SIZE = 260;
+const QR_WIDTH_RATIO = 0.66;
+
+/** Names what still keeps clients from booking, if anything. */
+const MissingSetupBanner = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasService = useServices().some(service => service.active);
+  const hasHours = useAvailability().weekly.length > 0;
+  if (hasService && hasHours) {
+    return null;
+  }
+
+  const missing = hasService ? 'noHours' : 'noService';
+  return (
+    <Banner
+      tone="travel"
+      message={t(`bookingLink.${missing}`)}
+      action={{
+        label: t(`bookingLink.${missing}Action`),
+        onPress: () =>
+          navigation.navigate(hasService ? 'Availability' : 'ServiceForm'),
+      }}
+    />
+  );
+};
+
+const UpgradeContent = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      header={<ScreenHeader title={t('bookingLink.title')} />}
+      footer={
+        <Button
+          label={t('upgrade.action')}
+          onPress={() => navigation.navigate('Plan')}
+        />
+      }
+    >
+      <EmptyState
+        icon="qrcode"
+        title={t('upgrade.booking.title')}
+        message={t('upgrade.booking.message')}
+      />
+      <Card style={styles.benefits}>
+        <ProBenefitList />
+      </Card>
+    </Screen>
+  );
+};
+
+const LinkContent = ({ url, slug }: { url: string; slug: string }) => {
+  const { t } = useTranslation();
+  const { externalApps } = useDeviceServices();
+  const { width } = useWindowDimensions();
+  const business = useBusiness();
+  const isOnline = useIsOnline();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const showFailure = () => showToast(t('errors.general'), { tone: 'error' });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('bookingLink.title')} />}
+      footer={
+        <Columns>
+          <Button
+            variant="secondary"
+            icon="eye-outline"
+            label={t('bookingLink.preview')}
+            isDisabled={!isOnline}
+            onPress={() => externalApps.openUrl(url).catch(showFailure)}
+          />
+          <Button
+            icon="share-variant"
+            label={t('common.share')}
+            isDisabled={!isOnline}
+            onPress={() => externalApps.shareText(url).catch(showFailure)}
+          />
+        </Columns>
+      }
+    >
+      {!isOnline && <NeedsConnectionBanner />}
+      <MissingSetupBanner />
+      <BookingSwitchCard isDisabled={!isOnline} />
+      <Card style={styles.code}>
+        <QrCode
+          value={url}
+          label={t('bookingLink.qrLabel')}
+          size={Math.min(MAX_QR_SIZE, Math.round(width * QR_WIDTH_RATIO))}
+        />
+        <AppText variant="heading" align="center">
+          {business.name}
+        </AppText>
+        <AppText variant="detail" color="textSecondary" align="center">
+          {t('bookingLink.qrHint')}
+        </AppText>
+      </Card>
+      <SelectField
+        label={t('bookingLink.linkName')}
+        value={url.replace(/^https?:\/\//, '')}
+        icon="link-variant"
+        isDisabled={!isOnline}
+        onPress={() => setIsRenaming(true)}
+      />
+      {isRenaming && (
+        <LinkNameSheet
+          currentSlug={slug}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export const BookingLinkScreen = () => {
+  const { isPro, bookingUrl, slug } = useBusiness();
+  return isPro && bookingUrl && slug ? (
+    <LinkContent url={bookingUrl} slug={slug} />
+  ) : (
+    <UpgradeContent />
+  );
+};
+
+const styles = StyleSheet.create({
+  code: { gap: spacing.xs, paddingBottom: spacing.gutter },
+  benefits: { paddingBottom: spacing.sm },
+});
