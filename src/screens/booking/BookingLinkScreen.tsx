@@ -10,12 +10,14 @@ import {
   Card,
   Columns,
   EmptyState,
+  Icon,
+  ListCard,
+  ListRow,
   NeedsConnectionBanner,
   ProBenefitList,
   QrCode,
   Screen,
   ScreenHeader,
-  SelectField,
   showToast,
 } from '../../components';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
@@ -127,13 +129,16 @@ const LinkContent = ({ url, slug }: { url: string; slug: string }) => {
           {t('bookingLink.qrHint')}
         </AppText>
       </Card>
-      <SelectField
-        label={t('bookingLink.linkName')}
-        value={url.replace(/^https?:\/\//, '')}
-        icon="link-variant"
-        isDisabled={!isOnline}
-        onPress={() => setIsRenaming(true)}
-      />
+      <ListCard>
+        <ListRow
+          icon="link-variant"
+          title={t('bookingLink.linkName')}
+          subtitle={url.replace(/^https?:\/\//, '')}
+          trailing={<Icon name="pencil-outline" color="textSecondary" />}
+          isDisabled={!isOnline}
+          onPress={() => setIsRenaming(true)}
+        />
+      </ListCard>
       {isRenaming && (
         <LinkNameSheet
           currentSlug={slug}
