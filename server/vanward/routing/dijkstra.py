@@ -1,14 +1,15 @@
 """The router's inner loops, compiled by numba. The search releases the GIL."""
 
-import heapq
-
 import numpy as np
 from numba import njit
 
-from vanward.routing.graph import FloatArray, IntArray
+from vanward.routing.graph import COST_PER_SECOND, FloatArray, IntArray
 
 UNREACHED = 0
 INFINITE_COST = 2**62
+BUCKET_WIDTH = COST_PER_SECOND
+# This limits a route to 24 hours.
+BUCKET_COUNT = 24 * 3600
 
 
 @njit(cache=True, nogil=True)
@@ -25,34 +26,50 @@ def search_edges(
 ) -> None:
     """Run Dijkstra's algorithm until the cheapest route to every target is known.
 
+    The queue is an array of buckets by cost, which is much faster than a heap. A bucket is not
+    sorted, but an edge whose cost improves is queued again, so the result is exact.
+
     The rows of `sources` and `targets` are (edge, cost of the part of it that is driven). Target n
     may be reached through any of rows target_offsets[n] up to target_offsets[n + 1].
     `costs` starts as UNREACHED and receives the cost of entering each edge. `parents` receives the
     preceding edge, or its bitwise complement if that edge is a source.
     """
-    # A source is queued as its complement, since the route may also return to that edge.
-    queue = [(np.int64(sources[row, 1]), ~np.int64(sources[row, 0])) for row in range(len(sources))]
-    heapq.heapify(queue)
-    pending_target = 0
-    while queue:
-        cost, item = heapq.heappop(queue)
-        if item >= 0 and cost > costs[item]:
-            continue
-        while find_cheapest_row(costs, targets, target_offsets, pending_target)[1] <= cost:
-            pending_target += 1
-            if pending_target == len(target_offsets) - 1:
-                return
+    # Each bucket is a linked list of (edge, index of the next entry). Index 0 ends a list.
+    bucket_heads = np.zeros(BUCKET_COUNT, np.int32)
+    entries = [(np.int32(0), np.int32(0))]
 
-        edge, exit_cost = (item, cost + edge_costs[item]) if item >= 0 else (~item, cost)
+    def relax_turns(edge: int, exit_cost: int, parent: int) -> None:
         for turn in range(turn_offsets[edge], turn_offsets[edge + 1]):
             next_edge, next_cost = turn_edges[turn], exit_cost + turn_costs[turn]
             if costs[next_edge] == UNREACHED or next_cost < costs[next_edge]:
                 costs[next_edge] = next_cost
-                parents[next_edge] = item
-                heapq.heappush(queue, (next_cost, np.int64(next_edge)))
+                parents[next_edge] = parent
+                next_bucket = (next_cost + edge_costs[next_edge]) // BUCKET_WIDTH
+                if next_bucket < BUCKET_COUNT:
+                    entries.append((next_edge, bucket_heads[next_bucket]))
+                    bucket_heads[next_bucket] = len(entries) - 1
+
+    for edge, cost in sources:
+        relax_turns(edge, cost, ~edge)
+
+    pending_target = 0
+    for bucket in range(BUCKET_COUNT):
+        if not bucket_heads[bucket]:
+            continue
+        final_cost = bucket * BUCKET_WIDTH
+        while find_cheapest_row(costs, targets, target_offsets, pending_target)[1] < final_cost:
+            pending_target += 1
+            if pending_target == len(target_offsets) - 1:
+                return
+        while bucket_heads[bucket]:
+            edge, bucket_heads[bucket] = entries[bucket_heads[bucket]]
+            exit_cost = costs[edge] + edge_costs[edge]
+            # A lower cost means that the edge was improved, and expanded in an earlier bucket.
+            if exit_cost >= final_cost:
+                relax_turns(edge, exit_cost, edge)
 
 
-@njit(cache=True, inline="always")
+@njit(cache=True)
 def find_cheapest_row(
     costs: IntArray, targets: IntArray, target_offsets: IntArray, target: int
 ) -> tuple[int, int]:

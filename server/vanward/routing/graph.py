@@ -7,6 +7,7 @@ remember how they were entered, for restrictions that span several links.
 """
 
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Any
 
 import numpy as np
@@ -38,7 +39,7 @@ class RoadGraph:
     index_segments: IntArray
     index_links: IntArray
 
-    # The edge that each copy stands for, in ascending order.
+    # The edge that each copy stands for.
     copied_edges: IntArray
     # 0 for a closed direction.
     edge_costs: IntArray
@@ -60,11 +61,12 @@ class RoadGraph:
     def first_copy_edge(self) -> int:
         return 2 * len(self.link_first_points)
 
-    def list_copies(self, edge: int) -> range:
-        # A Python int would make searchsorted convert the whole array.
-        bounds = np.array([edge, edge + 1], self.copied_edges.dtype)
-        start, stop = self.copied_edges.searchsorted(bounds).tolist()
-        return range(self.first_copy_edge + start, self.first_copy_edge + stop)
+    @cached_property
+    def copies_by_edge(self) -> dict[int, list[int]]:
+        copies: dict[int, list[int]] = {}
+        for copy, edge in enumerate(self.copied_edges.tolist(), start=self.first_copy_edge):
+            copies.setdefault(edge, []).append(copy)
+        return copies
 
     def get_original_edge(self, edge: int) -> int:
         copy_index = edge - self.first_copy_edge

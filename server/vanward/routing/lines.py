@@ -3,40 +3,32 @@
 import numpy as np
 
 from vanward.geo.travel import Point
-from vanward.routing.graph import FloatArray, IntArray, RoadGraph
+from vanward.routing.graph import RoadGraph, expand_ranges
 from vanward.routing.paths import RoadPath
 
 
 def trace_line(graph: RoadGraph, path: RoadPath) -> list[Point]:
     """Return the points of the roads that `path` follows, cut at its two ends."""
-    edges = [graph.get_original_edge(edge) for edge in path.edges.tolist()]
-    line = [interpolate_point(graph, edges[0], path.start_fraction)]
-    for index, edge in enumerate(edges):
-        points = list_edge_points(graph, edge)[1:]
-        if index in (0, len(edges) - 1):
-            meters = calculate_edge_point_meters(graph, edge)
-            start_meters = path.start_fraction * meters[-1] if index == 0 else -np.inf
-            end_meters = path.end_fraction * meters[-1] if index == len(edges) - 1 else np.inf
-            points = points[(start_meters < meters[1:]) & (meters[1:] < end_meters)]
-        line += map(Point, graph.point_lats[points].tolist(), graph.point_lngs[points].tolist())
-    return [*line, interpolate_point(graph, edges[-1], path.end_fraction)]
+    edges = np.array([graph.get_original_edge(edge) for edge in path.edges.tolist()])
+    first_points = graph.link_first_points[edges // 2]
+    last_points = graph.link_last_points[edges // 2]
 
+    # The two points of every segment, in driving order.
+    segment_counts = last_points - first_points
+    directions = np.where(edges % 2, -1, 1).repeat(segment_counts)
+    edge_start_points = np.where(edges % 2, last_points, first_points).repeat(segment_counts)
+    segment_numbers = expand_ranges(np.zeros_like(segment_counts), segment_counts)
+    start_points = edge_start_points + segment_numbers * directions
+    end_points = start_points + directions
 
-def list_edge_points(graph: RoadGraph, edge: int) -> IntArray:
-    """Return the indexes of the edge's points, in driving order."""
-    points = np.arange(graph.link_first_points[edge // 2], graph.link_last_points[edge // 2] + 1)
-    return points[::-1] if edge % 2 else points
+    points = np.append(start_points[0], end_points)
+    segment_meters = np.abs(graph.point_meters[end_points] - graph.point_meters[start_points])
+    meters = np.append(0, segment_meters.cumsum())
+    start_meters = path.start_fraction * graph.edge_meters[edges[0]]
+    end_meters = meters[-1] - (1 - path.end_fraction) * graph.edge_meters[edges[-1]]
+    inner_meters = meters[(start_meters < meters) & (meters < end_meters)]
+    line_meters = np.concatenate([[start_meters], inner_meters, [end_meters]])
 
-
-def calculate_edge_point_meters(graph: RoadGraph, edge: int) -> FloatArray:
-    """Return the distance of each of the edge's points from its start."""
-    meters = graph.point_meters[list_edge_points(graph, edge)]
-    return np.abs(meters - meters[:1])
-
-
-def interpolate_point(graph: RoadGraph, edge: int, fraction: float) -> Point:
-    points, meters = list_edge_points(graph, edge), calculate_edge_point_meters(graph, edge)
-    return Point(
-        float(np.interp(fraction * meters[-1], meters, graph.point_lats[points])),
-        float(np.interp(fraction * meters[-1], meters, graph.point_lngs[points])),
-    )
+    lats = np.interp(line_meters, meters, graph.point_lats[points])
+    lngs = np.interp(line_meters, meters, graph.point_lngs[points])
+    return list(map(Point, lats.tolist(), lngs.tolist()))

@@ -10,6 +10,8 @@ from vanward.routing.graph import IntArray, RoadGraph
 from vanward.routing.snapping import RoadPosition
 from vanward.routing.traffic import RoadClass, RoadLeg, SlowdownLookup
 
+ROAD_CLASS_COUNT = len(RoadClass)
+
 
 class RoadPath(NamedTuple):
     edges: IntArray
@@ -63,8 +65,8 @@ def list_end_edges(
         # At least 1, because a cost of 0 means that an edge is unreached.
         cost = 1 + int(share * int(graph.edge_costs[edge]))
         rows.append((edge, cost))
-        if not is_origin:
-            rows.extend((copy, cost) for copy in graph.list_copies(edge))
+        if not is_origin and edge in graph.copies_by_edge:
+            rows.extend((copy, cost) for copy in graph.copies_by_edge[edge])
     return rows
 
 
@@ -96,7 +98,7 @@ def create_path(
 
 
 def measure_path(graph: RoadGraph, path: RoadPath, get_slowdown: SlowdownLookup) -> RoadLeg:
-    class_seconds = np.zeros(len(RoadClass))
+    class_seconds = np.zeros(ROAD_CLASS_COUNT)
     meters = add_up_edges(
         *path,
         graph.edge_meters,

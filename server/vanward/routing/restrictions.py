@@ -97,7 +97,7 @@ def add_edge_copies(turns: Turns, prohibited: set[EdgeSequence], edge_count: int
     prefix is led onto the copy, and the copy lacks the turn that would complete the sequence.
     """
     prefixes = {item[:length] for item in prohibited for length in range(2, len(item))}
-    sorted_prefixes = sorted(prefixes, key=lambda prefix: prefix[::-1])
+    sorted_prefixes = sorted(prefixes)
     copies = {prefix: edge_count + index for index, prefix in enumerate(sorted_prefixes)}
 
     to_edges = turns.to_edges.copy()
