@@ -8,7 +8,10 @@ from numpy.typing import NDArray
 
 from vanward.routing.graph import BoolArray, FloatArray, IntArray
 from vanward.routing.osm_roads import OsmRoads
-from vanward.routing.snapping import METERS_PER_DEGREE, calculate_cells
+from vanward.routing.snapping import METERS_PER_DEGREE
+
+# Divides the globe into squares of about 40 m.
+Z_ORDER_BITS = 20
 
 
 @dataclass(frozen=True)
@@ -44,7 +47,7 @@ def split_roads(roads: OsmRoads) -> tuple[Links, Edges]:
     lats, lngs, node_ids = np.array(roads.lats), np.array(roads.lngs), np.array(roads.node_ids)
     first_points, last_points = find_link_ends(roads)
     # Links that are close on the ground become close in memory, which makes searches faster.
-    order = np.argsort(calculate_cells(lats[first_points], lngs[first_points]), kind="stable")
+    order = np.argsort(calculate_z_order(lats[first_points], lngs[first_points]), kind="stable")
     first_points, last_points = first_points[order], last_points[order]
 
     north_meters = np.diff(lats) * METERS_PER_DEGREE
@@ -88,6 +91,17 @@ def find_link_ends(roads: OsmRoads) -> tuple[IntArray, IntArray]:
     )
     is_link = ~is_road_end[junction_points[:-1]]
     return junction_points[:-1][is_link], junction_points[1:][is_link]
+
+
+def calculate_z_order(lats: FloatArray, lngs: FloatArray) -> IntArray:
+    """Return each point's position along a Z-order (Morton) curve."""
+    rows, columns = (
+        ((values + 180) / 360 * 2**Z_ORDER_BITS).astype(int) for values in (lats, lngs)
+    )
+    codes = np.zeros(len(lats), np.int64)
+    for bit in range(Z_ORDER_BITS):
+        codes |= (rows & 1 << bit) << (bit + 1) | (columns & 1 << bit) << bit
+    return codes
 
 
 def interleave(forward_values: NDArray[Any], backward_values: NDArray[Any]) -> NDArray[Any]:

@@ -2,6 +2,7 @@
 
 from collections import Counter, defaultdict
 from collections.abc import Collection, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from itertools import chain
 from typing import NamedTuple
@@ -13,6 +14,8 @@ from vanward.routing.paths import RoadPath, find_paths, measure_path
 from vanward.routing.snapping import RoadPosition, snap_point
 from vanward.routing.traffic import RoadLeg, get_slowdown_lookup
 
+# The forward and the reverse search of one address run side by side.
+SEARCH_THREAD_COUNT = 2
 TRIAL_LINK_COUNT = 20
 
 
@@ -39,13 +42,21 @@ Positions = dict[RoadNetwork, RoadPosition]
 
 
 def route_pairs(networks: list[RoadNetwork], pairs: Collection[PointPair]) -> Iterator[RoutedPair]:
-    """Yield each pair that has a route."""
-    for (network, source, is_reverse), targets in plan_searches(networks, pairs).items():
-        graph, get_slowdown = network.graph, get_slowdown_lookup(network.region.timezone)
-        paths = find_paths(graph, source, list(targets.values()), is_reverse)
-        for pair, path in zip(targets, paths, strict=True):
-            if path is not None:
-                yield RoutedPair(pair, graph, path, measure_path(graph, path, get_slowdown))
+    """Return each pair that has a route."""
+    targets_by_search = plan_searches(networks, pairs)
+    with ThreadPoolExecutor(SEARCH_THREAD_COUNT) as executor:
+        results = executor.map(run_search, targets_by_search.keys(), targets_by_search.values())
+    return chain.from_iterable(results)
+
+
+def run_search(search: Search, targets: dict[PointPair, RoadPosition]) -> list[RoutedPair]:
+    graph, get_slowdown = search.network.graph, get_slowdown_lookup(search.network.region.timezone)
+    paths = find_paths(graph, search.source, list(targets.values()), search.is_reverse)
+    return [
+        RoutedPair(pair, graph, path, measure_path(graph, path, get_slowdown))
+        for pair, path in zip(targets, paths, strict=True)
+        if path is not None
+    ]
 
 
 def plan_searches(
