@@ -4,8 +4,8 @@ from pathlib import Path
 
 import pytest
 
-from tests.support.stand_ins import parse_local_time
-from vanward.geo.travel import Point, StraightLinePlanner
+from tests.support.stand_ins import StraightLinePlanner, parse_local_time
+from vanward.geo.travel import Point
 from vanward.scheduling.rules import calculate_late_by_min, calculate_leave_by
 from vanward.scheduling.travel_times import TravelTimes
 

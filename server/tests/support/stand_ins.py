@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from dev.clock import AdjustableClock
-from vanward.geo.travel import Point, Route
+from vanward.geo.travel import Point, Route, estimate_leg
 
 NEW_YORK = ZoneInfo("America/New_York")
 MONDAY = "2027-06-07"
@@ -76,3 +76,8 @@ class FixedRoutePlanner:
         if origin == destination:
             return 0
         return self.minutes_by_pair.get((origin, destination), self.default_minutes)
+
+
+class StraightLinePlanner:
+    def find_legs(self, pairs):
+        return {pair: estimate_leg(*pair) for pair in pairs}

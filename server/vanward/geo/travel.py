@@ -86,8 +86,3 @@ def estimate_leg(origin: Point, destination: Point) -> EstimatedLeg:
 
 def estimate_route(origin: Point, destination: Point) -> Route:
     return Route(estimate_leg(origin, destination), [origin, destination])
-
-
-class StraightLinePlanner:
-    def find_legs(self, pairs: Iterable[PointPair]) -> dict[PointPair, Leg]:
-        return {pair: estimate_leg(*pair) for pair in pairs}
