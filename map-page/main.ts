@@ -50,15 +50,11 @@ async function startStreetMap() {
 
 function showScene(nextScene: MapScene) {
   const previousScene = scene;
-  const hasChanged = (key: keyof MapScene) =>
-    JSON.stringify(previousScene?.[key]) !== JSON.stringify(nextScene[key]);
-
   scene = nextScene;
   applyAppearance(scene);
-  if (hasChanged('colors')) {
-    streetMap?.setStyle(createStreetStyle(scene));
-  }
-  if (hasChanged('pins')) {
+  // MapLibre applies only the differences.
+  streetMap?.setStyle(createStreetStyle(scene));
+  if (JSON.stringify(previousScene?.pins) !== JSON.stringify(scene.pins)) {
     hasUserMovedMap = false;
   }
   fitScene();

@@ -45,10 +45,8 @@ body {
   opacity: 1;
 }
 
-@media (prefers-reduced-motion: no-preference) {
-  #streets {
-    transition: opacity 150ms;
-  }
+[data-streets='visible'] #lines {
+  display: none;
 }
 
 #lines,

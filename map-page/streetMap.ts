@@ -28,6 +28,8 @@ export function createStreetMap(scene: MapScene): Map | null {
       keyboard: false,
       attributionControl: false,
       renderWorldCopies: false,
+      // The streets are revealed on the first `idle` event, which a label fade would delay.
+      fadeDuration: 0,
     });
   } catch {
     setStreetsState('unavailable');

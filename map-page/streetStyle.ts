@@ -7,9 +7,15 @@ import type {
 } from 'maplibre-gl';
 
 import type { MapScene } from '../src/components/map/mapScene';
+import {
+  createMarkerSpaceLayer,
+  createRouteLayers,
+  createRouteSource,
+  ROUTE_SOURCE_ID,
+} from './routeStyle';
 
 export const SOURCE_ID = 'streets';
-export const MIN_TILE_ZOOM = 6;
+const MIN_TILE_ZOOM = 6;
 const MAX_TILE_ZOOM = 14;
 /** Declared in page.css. A style without a `glyphs` URL draws labels with the page's fonts. */
 export const LABEL_FONT = 'Figtree';
@@ -146,6 +152,7 @@ export function createStreetStyle(scene: MapScene): StyleSpecification {
     version: 8,
     transition: { duration: 0 },
     sources: {
+      [ROUTE_SOURCE_ID]: createRouteSource(scene),
       [SOURCE_ID]: {
         type: 'vector',
         tiles: [scene.tileUrlTemplate],
@@ -160,7 +167,9 @@ export function createStreetStyle(scene: MapScene): StyleSpecification {
       createLineLayer('waterways', ['stream'], water, [0, 1.2, 5]),
       createLineLayer('waterways', ['river'], water, [0.8, 3, 14]),
       ...createRoadLayers(scene),
+      ...createRouteLayers(scene),
       ...createLabelLayers(scene),
+      createMarkerSpaceLayer(LABEL_FONT),
     ],
   };
 }

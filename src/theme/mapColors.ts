@@ -6,15 +6,15 @@ const pinColors = {
 
 const lightMapColors = {
   ...pinColors,
-  land: '#EEF0F1',
-  grid: '#CFD5DC',
-  park: '#D3E9CE',
+  land: '#EAEDF0',
+  grid: '#C7CED6',
+  park: '#CFE7CA',
   water: '#B5D9F2',
   street: '#FFFFFF',
   mainRoad: '#FFFFFF',
   highway: '#FDF0C8',
   roadCasing: '#DCE0E5',
-  label: '#586474',
+  label: '#3F4A59',
   origin: '#17202C',
   routeCasing: '#FFFFFF',
 };
