@@ -5,6 +5,8 @@ import { BookingLinkScreen } from '../screens/booking/BookingLinkScreen';
 import { DaysOffScreen } from '../screens/booking/DaysOffScreen';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
+import { TimeBlockFormScreen } from '../screens/calendar/TimeBlockFormScreen';
+import { JobFormScreen } from '../screens/jobForm/JobFormScreen';
 import { JobDetailScreen } from '../screens/jobs/JobDetailScreen';
 import { MileageScreen } from '../screens/route/MileageScreen';
 import { RouteOfDayScreen } from '../screens/route/RouteOfDayScreen';
@@ -26,6 +28,16 @@ export const MainNavigator = () => {
       <Stack.Screen name="Tabs" component={TabNavigator} />
 
       {/* Jobs */}
+      <Stack.Screen
+        name="JobForm"
+        component={JobFormScreen}
+        options={MODAL_OPTIONS}
+      />
+      <Stack.Screen
+        name="TimeBlockForm"
+        component={TimeBlockFormScreen}
+        options={MODAL_OPTIONS}
+      />
       <Stack.Screen name="JobDetail" component={JobDetailScreen} />
       <Stack.Screen name="RouteOfDay" component={RouteOfDayScreen} />
       <Stack.Screen name="Mileage" component={MileageScreen} />

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ClientsScreen } from '../screens/clients/ClientsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -17,6 +18,7 @@ export const TabNavigator = () => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     {/* Order: Home, Calendar, Clients, Earnings, Settings */}
     <Tab.Screen name="Home" component={HomeScreen} />
+    <Tab.Screen name="Calendar" component={CalendarScreen} />
     <Tab.Screen name="Clients" component={ClientsScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>

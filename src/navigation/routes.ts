@@ -23,9 +23,11 @@ export type RootStackParamList = {
         templateJobId?: string;
         clientId?: string;
         start?: string;
+        date?: string;
       }
     | undefined;
   JobDetail: { jobId: string };
+  TimeBlockForm: { blockId: string } | { date: string };
   RouteOfDay: { date?: string } | undefined;
   Mileage: undefined;
 

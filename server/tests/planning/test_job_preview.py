@@ -3,12 +3,13 @@ from tests.support.stand_ins import MONDAY, format_instant
 
 
 def check_job(owner, **fields):
-    body = {
-        "address": build_address(2),
+    query = {
+        "lat": 40.702,
+        "lng": -73.75,
         "start": format_instant("10:00"),
         "end": format_instant("11:00"),
     }
-    return owner.post("/schedule/check", json=body | fields).json()
+    return owner.get("/schedule/check", params=query | fields).json()
 
 
 def list_suggestions(owner, address):
@@ -19,13 +20,22 @@ def list_suggestions(owner, address):
 def test_check_lists_the_conflict_of_each_repeat(owner):
     jobs = [owner.create_job("10:00", day) for day in ("2027-06-14", "2027-06-28")]
 
-    conflicts = check_job(owner, repeat={"everyWeeks": 1, "jobCount": 4})["conflicts"]
+    conflicts = check_job(owner, everyWeeks=1, jobCount=4)["conflicts"]
 
     assert [conflict["otherId"] for conflict in conflicts] == [job["id"] for job in jobs]
 
 
 def test_edited_job_does_not_conflict_with_itself(owner):
     assert check_job(owner, jobId=owner.create_job("10:00")["id"])["conflicts"] == []
+
+
+def test_check_of_this_and_later_lists_the_conflicts_of_later_repeats(owner):
+    job = owner.create_job("14:00", repeat={"everyWeeks": 1, "jobCount": 3})
+    other_job = owner.create_job("10:00", "2027-06-21")
+
+    conflicts = check_job(owner, jobId=job["id"], scope="this_and_later")["conflicts"]
+
+    assert [conflict["otherId"] for conflict in conflicts] == [other_job["id"]]
 
 
 def test_check_returns_the_leave_by_time(owner, route_planner):

@@ -12,7 +12,7 @@ from vanward.clients.models import Client
 from vanward.jobs.creation import get_active_service, validate_interval
 from vanward.jobs.models import Job, JobStatus
 from vanward.jobs.schemas import JobPatch, SeriesScope
-from vanward.scheduling.repeats import shift_days
+from vanward.scheduling.repeats import move_series
 from vanward.scheduling.rules import MINUTE
 
 Changes = dict[str, Any]
@@ -37,7 +37,8 @@ def resolve_patch(
     session: Session, business: Business, job_id: str, patch: JobPatch, now: datetime
 ) -> dict[Job, Changes]:
     """Return the changes of each job that `patch` covers, the job of `job_id` first."""
-    first_job, *later_jobs = list_jobs_in_scope(session, business, job_id, patch.scope)
+    jobs = list_jobs_in_scope(session, business, job_id, patch.scope)
+    first_job = jobs[0]
     changes = (
         resolve_client(session, business, first_job, patch)
         | resolve_service(session, business, first_job, patch)
@@ -49,13 +50,13 @@ def resolve_patch(
     validate_interval(start, end)
 
     is_rescheduled = (start, end) != (first_job.start, first_job.end)
-    first_day = first_job.start.astimezone(business.zone).date()
+    starts = [job.start for job in jobs]
+    if patch.start:
+        starts = move_series(starts, patch.start, business.zone)
     changes_by_job = {}
-    for job in [first_job, *later_jobs]:
+    for job, job_start in zip(jobs, starts, strict=True):
         changes_by_job[job] = dict(changes)
         if is_rescheduled:
-            day_count = (job.start.astimezone(business.zone).date() - first_day).days
-            job_start = shift_days(start, day_count, business.zone) if patch.start else job.start
             changes_by_job[job] |= {"start": job_start, "end": job_start + (end - start)}
         if job is first_job or patch.status is JobStatus.CANCELED:
             changed_at = min(patch.status_changed_at or now, now)

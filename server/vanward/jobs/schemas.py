@@ -20,11 +20,15 @@ from vanward.schemas import (
     declare_omittable,
 )
 
+MAX_REPEAT_COUNT = 52
+
+RepeatWeeks = Annotated[int, Field(ge=1, le=52)]
+
 
 class Repeat(ApiModel):
-    every_weeks: Annotated[int, Field(ge=1, le=52)]
+    every_weeks: RepeatWeeks
     # Includes the first job.
-    job_count: Annotated[int, Field(ge=2, le=52)]
+    job_count: Annotated[int, Field(ge=2, le=MAX_REPEAT_COUNT)]
 
 
 class SeriesScope(StrEnum):

@@ -1,16 +1,19 @@
 """What the job form shows before saving: conflicts, and times that fit."""
 
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 
 from sqlalchemy.orm import Session
 
 from vanward.businesses.models import Business
 from vanward.context import AppContext
 from vanward.database import generate_id
-from vanward.jobs.creation import list_starts, validate_interval
+from vanward.geo.travel import Point
+from vanward.jobs.creation import validate_interval
+from vanward.jobs.patching import list_jobs_in_scope
 from vanward.jobs.schedule_change import create_travel_times, plan_schedule_change
 from vanward.jobs.schedule_queries import load_schedule
-from vanward.planning.schemas import ScheduleCheckRequest, ScheduleCheckResponse, SuggestionResponse
+from vanward.planning.schemas import ScheduleCheckQuery, ScheduleCheckResponse, SuggestionResponse
+from vanward.scheduling.repeats import list_repeat_starts, move_series
 from vanward.scheduling.rules import calculate_leave_by
 from vanward.scheduling.schedule import Stop
 from vanward.scheduling.slots import SlotRequest, choose_best_slots, list_slots
@@ -20,26 +23,34 @@ SUGGESTION_COUNT = 3
 SUGGESTION_RANGE_DAYS = (7, 60)
 
 
+def list_checked_starts(
+    session: Session, business: Business, query: ScheduleCheckQuery
+) -> dict[str, datetime]:
+    """Return the start of each job that saving would create or move, by job id."""
+    if query.job_id is None:
+        starts = list_repeat_starts(query.start, query.every_weeks, query.job_count, business.zone)
+        return {generate_id(): start for start in starts}
+    jobs = list_jobs_in_scope(session, business, query.job_id, query.scope)
+    starts = move_series([job.start for job in jobs], query.start, business.zone)
+    return {job.id: start for job, start in zip(jobs, starts, strict=True)}
+
+
 def check_job(
-    session: Session, context: AppContext, business: Business, body: ScheduleCheckRequest
+    session: Session, context: AppContext, business: Business, query: ScheduleCheckQuery
 ) -> ScheduleCheckResponse:
-    validate_interval(body.start, body.end)
-    first_stop = Stop(
-        body.job_id or generate_id(), "", body.start, body.end, body.buffer_min, body.address.point
-    )
-    repeats = [
-        first_stop.move_to(start)._replace(id=generate_id())
-        for start in list_starts(business, body.start, body.repeat)[1:]
+    validate_interval(query.start, query.end)
+    duration, point = query.end - query.start, Point(query.lat, query.lng)
+    stops = [
+        Stop(job_id, "", start, start + duration, query.buffer_min, point)
+        for job_id, start in list_checked_starts(session, business, query).items()
     ]
     travel = create_travel_times(context, business)
-    change = plan_schedule_change(
-        session, business, travel, removed=[first_stop], added=[first_stop, *repeats]
-    )
-    drive = change.get_changed_drives()[first_stop.id]
+    change = plan_schedule_change(session, business, travel, removed=stops, added=stops)
+    drive = change.get_changed_drives()[stops[0].id]
     return ScheduleCheckResponse(
         travel_min=drive.minutes,
         is_travel_estimated=drive.is_estimated,
-        leave_by=calculate_leave_by(body.start, drive.minutes),
+        leave_by=calculate_leave_by(query.start, drive.minutes),
         conflicts=change.list_conflicts(),
     )
 

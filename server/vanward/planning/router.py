@@ -16,7 +16,7 @@ from vanward.planning.schemas import (
     MileageResponse,
     ReorderProposal,
     ReorderRequest,
-    ScheduleCheckRequest,
+    ScheduleCheckQuery,
     ScheduleCheckResponse,
     SuggestionResponse,
 )
@@ -29,15 +29,15 @@ from vanward.web.routing import create_router
 router = create_router("planning")
 
 
-@router.post("/schedule/check")
+@router.get("/schedule/check")
 def check_job(
-    body: ScheduleCheckRequest,
+    query: Annotated[ScheduleCheckQuery, Query()],
     business: CurrentBusiness,
     session: DatabaseSession,
     context: Context,
 ) -> ScheduleCheckResponse:
-    """Return the drive and the conflicts that a job would have. Changes nothing."""
-    return job_preview.check_job(session, context, business, body)
+    """Return the drive and the conflicts that a job would have."""
+    return job_preview.check_job(session, context, business, query)
 
 
 @router.get("/schedule/suggestions")

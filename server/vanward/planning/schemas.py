@@ -4,21 +4,25 @@ from typing import Annotated
 from pydantic import Field
 
 from vanward.catalog.schemas import BufferMinutes
-from vanward.geo.schemas import Address
-from vanward.jobs.schemas import ConflictResponse, Repeat
+from vanward.geo.schemas import Latitude, Longitude
+from vanward.jobs.schemas import MAX_REPEAT_COUNT, ConflictResponse, RepeatWeeks, SeriesScope
 from vanward.schemas import ApiModel, Id, Instant
 
 
-class ScheduleCheckRequest(ApiModel):
+class ScheduleCheckQuery(ApiModel):
     """A job as it would be saved."""
 
-    # The job that is being edited, which does not conflict with itself.
-    job_id: Id | None = None
-    address: Address
+    lat: Latitude
+    lng: Longitude
     start: Instant
     end: Instant
     buffer_min: BufferMinutes = 0
-    repeat: Repeat | None = None
+    # For a new job that repeats.
+    every_weeks: RepeatWeeks = 1
+    job_count: Annotated[int, Field(ge=1, le=MAX_REPEAT_COUNT)] = 1
+    # For an edit. The edited jobs do not conflict with themselves.
+    job_id: Id | None = None
+    scope: SeriesScope = SeriesScope.THIS
 
 
 class ScheduleCheckResponse(ApiModel):

@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import type { Job, Payment, TimeBlock } from '../../services/api/models';
 import type { KeyValueStorage } from '../../services/deviceServices';
 import { isOwed } from '../../utils/jobs';
+import { CACHED_HISTORY_DAYS } from '../../config/limits';
 import { DAY_MS } from '../../utils/time';
 import {
   emptyRecords,
@@ -17,7 +18,7 @@ import { getCachePrefix } from './storageKeys';
 /** Increase it when a synced row changes shape. The cache is then discarded and pulled again. */
 const CACHE_VERSION = 1;
 const SHARD_COUNT = 32;
-const HISTORY_MS = 90 * DAY_MS;
+const HISTORY_MS = CACHED_HISTORY_DAYS * DAY_MS;
 const HEADER_NAME = 'header';
 const TABLE_NAMES: (keyof Tables)[] = [
   'services',

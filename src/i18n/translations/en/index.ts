@@ -18,3 +18,5 @@ export { default as dataExport } from './dataExport.json';
 export { default as availability } from './availability.json';
 export { default as daysOff } from './daysOff.json';
 export { default as bookingLink } from './bookingLink.json';
+export { default as calendar } from './calendar.json';
+export { default as jobForm } from './jobForm.json';
