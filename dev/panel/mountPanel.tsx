@@ -1,5 +1,7 @@
+import './panel.css';
+
 import { createRoot } from 'react-dom/client';
 
-createRoot(document.getElementById('root')!).render(
-  <iframe title="Vanward" src="/" width={390} height={844} />,
-);
+import { DeveloperPanel } from './DeveloperPanel';
+
+createRoot(document.getElementById('root')!).render(<DeveloperPanel />);
