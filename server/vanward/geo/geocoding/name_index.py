@@ -88,7 +88,7 @@ class NameIndex:
     def match_term(self, term: Term) -> NDArray[np.bool_]:
         """Return a mask of the spellings that `term` can be part of."""
         # People add a type to names that are mapped without one: "Calle Zabala".
-        mask = self.lacks_type & (term.word in STREET_TYPES)
+        mask: NDArray[np.bool_] = self.lacks_type & (term.word in STREET_TYPES)
         for word in term.synonyms | term.corrections:
             if (index := self.word_indexes.get(word)) is not None:
                 mask[self.postings[self.offsets[index] : self.offsets[index + 1]]] = True

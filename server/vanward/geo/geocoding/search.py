@@ -143,8 +143,10 @@ class RegionSearch:
         indexes = np.flatnonzero(mask)
         if len(indexes) > MAX_SPELLING_COUNT:
             centers = names.centers[indexes]
-            targets = self.index.localities.list_points(locality_keys) or [self.origin]
-            distances = [measure_distances(centers, target) for target in targets if target]
+            targets = self.index.localities.list_points(locality_keys)
+            if not targets and self.origin:
+                targets = [self.origin]
+            distances = [measure_distances(centers, target) for target in targets]
             ranks = names.distinctive_word_counts[indexes] * OMITTED_WORD_METERS + (
                 np.min(distances, axis=0) if distances else 0
             )

@@ -1,0 +1,11 @@
+import type { Owner } from './owner';
+import type { Phone } from './phone';
+
+/** Launches the app and opens the address search of a new client. */
+export const openAddressSheet = async (phone: Phone, owner: Owner) => {
+  await phone.launch(owner);
+  await phone.openTab('Clients');
+  await phone.press('Add your first client');
+  await phone.fill('Name', 'Priya Nair');
+  await phone.press('Address:');
+};
