@@ -18,6 +18,7 @@ from vanward.geo.geocoding.streets import (
     PointArray,
     Street,
     measure_distances,
+    read_point,
 )
 from vanward.geo.travel import Point, calculate_distance_meters
 
@@ -135,4 +136,5 @@ def list_numbers(address: MappedAddress, is_hyphenated: bool) -> list[HouseNumbe
 
 def build_outline(points: Coordinates) -> PointArray:
     outline = np.ascontiguousarray(points).view(POINT_DTYPE).ravel()
-    return outline[measure_distances(outline, Point(*points.mean(axis=0))).argsort()]
+    center = read_point(outline[measure_distances(outline, Point(*points.mean(axis=0))).argmin()])
+    return outline[measure_distances(outline, center).argsort()]

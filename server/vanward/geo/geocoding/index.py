@@ -4,7 +4,8 @@ import numpy as np
 
 from vanward.geo.geocoding.localities import Locality, LocalityIndex
 from vanward.geo.geocoding.name_index import NameIndex
-from vanward.geo.geocoding.streets import POINT_DTYPE, Street, measure_distances
+from vanward.geo.geocoding.streets import Street, collect_centers, read_point
+from vanward.geo.travel import calculate_distance_meters
 
 
 class AddressIndex:
@@ -17,13 +18,9 @@ class AddressIndex:
         self.names = NameIndex(streets)
         self.localities = LocalityIndex(localities, streets)
         # A circle around each street.
-        self.street_centers = np.array([street.outline[0] for street in streets], POINT_DTYPE)
+        self.street_centers = collect_centers(streets)
         self.street_radii = np.array([measure_radius(street) for street in streets])
 
 
 def measure_radius(street: Street) -> float:
-    center = street.center
-    return max(
-        float(measure_distances(points, center).max(initial=0))
-        for points in (street.outline, street.houses)
-    )
+    return calculate_distance_meters(street.center, read_point(street.outline[-1]))

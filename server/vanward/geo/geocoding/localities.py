@@ -70,11 +70,11 @@ class LocalityIndex:
         self.localities_by_key = defaultdict(list)
         for locality in localities:
             self.localities_by_key[build_key(locality.name)].append(locality)
+        street_by_tag = {
+            tag: street for street in streets for tag in (street.city, *street.postcodes) if tag
+        }
         self.point_by_tag_key = {
-            build_key(tag): street.center
-            for street in streets
-            for tag in (street.city, *street.postcodes)
-            if tag
+            build_key(tag): street.center for tag, street in street_by_tag.items()
         }
 
     def find_nearest_name(self, point: Point) -> str | None:

@@ -2,22 +2,21 @@
 
 from bisect import bisect_left
 from collections import defaultdict
+from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import accumulate
 from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
 
 from vanward.geo.geocoding.normalization import list_spellings
-from vanward.geo.geocoding.streets import POINT_DTYPE, Street
+from vanward.geo.geocoding.streets import Street, collect_centers
 from vanward.geo.geocoding.vocabulary import GENERIC_WORDS, STREET_TYPES, SYNONYMS
 
 # In a shorter word, one different letter makes another name: "Pine" and "Pike".
 MIN_TYPO_LENGTH = 5
-MIN_TRANSPOSITION_LENGTH = 4
+TYPO_WORD_LENGTHS = range(4, 40)
 LAST_CHARACTER = chr(0x10FFFF)
 
 
@@ -44,7 +43,7 @@ class NameIndex:
             for name in (street.name, *street.alternative_names)
             for words in list_spellings(name)
         ]
-        self.centers = np.array([item.street.outline[0] for item in self.spellings], POINT_DTYPE)
+        self.centers = collect_centers(spelling.street for spelling in self.spellings)
         self.distinctive_word_counts = np.array(
             [count_distinctive_words(spelling.words) for spelling in self.spellings], dtype=int
         )
@@ -63,26 +62,25 @@ class NameIndex:
         self.postings = np.array(
             [index for word in self.words for index in postings[word]], dtype=int
         )
-        self.words_by_length: dict[int, list[str]] = {}
-        for word in filter(str.isalpha, self.words):
-            for variant in list_sharp_s_variants(word):
-                self.words_by_length.setdefault(len(variant), []).append(variant)
+        self.alphabet = {letter for letter in set("".join(self.words)) if letter.isalpha()} | {"ß"}
 
     def is_known_word(self, word: str) -> bool:
         return word in self.word_indexes or word in SYNONYMS
 
     def find_corrections(self, word: str) -> frozenset[str]:
         """Return the words one edit from `word`. A word that some street has is not a typo."""
-        if self.is_known_word(word) or not word.isalpha() or len(word) < MIN_TRANSPOSITION_LENGTH:
+        if self.is_known_word(word) or not word.isalpha() or len(word) not in TYPO_WORD_LENGTHS:
             return frozenset()
+        # Folding writes "ß" as two letters, but a slip on its key is still one typo.
+        edits = {
+            edit.replace("ß", "ss")
+            for variant in {word, word.replace("ss", "ß")}
+            for edit in generate_edits(variant, self.alphabet)
+        }
         return frozenset(
-            candidate.replace("ß", "ss")
-            for variant in list_sharp_s_variants(word)
-            for length in range(len(variant) - 1, len(variant) + 2)
-            for candidate, _, _ in process.extract_iter(
-                variant, self.words_by_length.get(length, []), scorer=OSA.distance, score_cutoff=1
-            )
-            if max(length, len(variant)) >= MIN_TYPO_LENGTH or sorted(candidate) == sorted(variant)
+            edit
+            for edit in edits & self.word_indexes.keys()
+            if max(len(edit), len(word)) >= MIN_TYPO_LENGTH or sorted(edit) == sorted(word)
         )
 
     def match_term(self, term: Term) -> NDArray[np.bool_]:
@@ -99,9 +97,15 @@ class NameIndex:
         return mask
 
 
-def list_sharp_s_variants(word: str) -> set[str]:
-    """Folding writes "ß" as two letters, but a slip on its key is still one typo."""
-    return {word, word.replace("ss", "ß")}
+def generate_edits(word: str, alphabet: set[str]) -> Iterator[str]:
+    """Yield `word` with each deletion, swap, insertion and substitution of one letter."""
+    for index in range(len(word) + 1):
+        start, end = word[:index], word[index:]
+        yield start + end[1:]
+        yield start + end[1:2] + end[:1] + end[2:]
+        for letter in alphabet:
+            yield start + letter + end
+            yield start + letter + end[1:]
 
 
 def count_distinctive_words(words: tuple[str, ...] | list[str]) -> int:

@@ -22,13 +22,14 @@ ABBREVIATED_STRASSE = re.compile(r"(?<=\w{2})str$")
 
 def fold_text(text: str) -> str:
     """Remove letter case, accents, apostrophes and invisible characters."""
-    decomposed = unicodedata.normalize("NFKD", text.replace("½", " 1/2")).casefold()
-    visible = "".join(
-        character
-        for character in decomposed
-        if unicodedata.category(character) not in IGNORED_CATEGORIES
-    )
-    return DETACHED_MC.sub("mc", visible.translate(CHARACTER_REPLACEMENTS))
+    text = unicodedata.normalize("NFKD", text.replace("½", " 1/2")).casefold()
+    if not text.isascii():
+        text = "".join(
+            character
+            for character in text
+            if unicodedata.category(character) not in IGNORED_CATEGORIES
+        )
+    return DETACHED_MC.sub("mc", text.translate(CHARACTER_REPLACEMENTS))
 
 
 def normalize_word(word: str) -> str:
@@ -44,7 +45,7 @@ def split_words(text: str) -> tuple[str, ...]:
 def list_spellings(name: str) -> list[tuple[str, ...]]:
     """Return the words of `name`, followed by its other German spellings."""
     spellings = []
-    for text in (name, name.lower().translate(UMLAUT_TRANSCRIPTIONS)):
+    for text in dict.fromkeys([name.lower(), name.lower().translate(UMLAUT_TRANSCRIPTIONS)]):
         if words := split_words(text):
             spellings += [words, toggle_compound(words)]
     return list(dict.fromkeys(spellings))

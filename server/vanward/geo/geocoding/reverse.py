@@ -21,6 +21,8 @@ from vanward.geo.travel import Point, calculate_distance_meters
 MAX_HOUSE_COUNT = 5
 MAX_HOUSE_METERS = 80
 MAX_STREET_METERS = 300
+# How far from its road a house can stand and still be found.
+MAX_SETBACK_METERS = 1000
 
 
 def find_nearby_addresses(indexes: Sequence[AddressIndex], point: Point) -> list[AddressSuggestion]:
@@ -41,7 +43,7 @@ def find_nearby_addresses(indexes: Sequence[AddressIndex], point: Point) -> list
 
 def list_streets_near(index: AddressIndex, point: Point) -> list[Street]:
     gaps = measure_distances(index.street_centers, point) - index.street_radii
-    return [index.streets[position] for position in np.flatnonzero(gaps <= MAX_STREET_METERS)]
+    return [index.streets[position] for position in np.flatnonzero(gaps <= MAX_SETBACK_METERS)]
 
 
 def list_houses(index: AddressIndex, street: Street, point: Point) -> Iterator[AddressSuggestion]:

@@ -19,7 +19,7 @@ from vanward.geo.geocoding.localities import (
     can_be_town,
     is_state_and_postcode,
 )
-from vanward.geo.geocoding.name_index import Spelling, Term
+from vanward.geo.geocoding.name_index import Term
 from vanward.geo.geocoding.name_matching import NameMatch, is_initial, match_name
 from vanward.geo.geocoding.query import Reading, take_unlabelled_unit
 from vanward.geo.geocoding.streets import Street, locate_number, measure_distances
@@ -35,6 +35,8 @@ from vanward.geo.travel import Point
 
 # The most spellings that are compared word by word for one reading.
 MAX_SPELLING_COUNT = 80
+# Of these, the most that have the same words. Many towns have a Main Street.
+MAX_NAMESAKE_COUNT = 15
 # When they are chosen, each untyped word of a name counts as this much extra distance.
 OMITTED_WORD_METERS = 20_000
 MIN_TRUNCATED_WORD_LENGTH = 5
@@ -130,18 +132,21 @@ class RegionSearch:
         requires_whole_name: bool,
     ) -> Iterator[Candidate]:
         locality = self.index.localities.read_locality(reading.trailing_words)
-        for spelling in self.select_spellings(mask, locality.keys):
-            match = match_name(terms, spelling.words)
+        for name_words, streets in self.select_streets(mask, locality.keys).items():
+            match = match_name(terms, name_words)
             if match is None or not is_plausible(reading, match):
                 continue
             if match.is_complete or not requires_whole_name:
-                yield from self.locate(reading, spelling.street, match, locality)
+                for street in streets[:MAX_NAMESAKE_COUNT]:
+                    yield from self.locate(reading, street, match, locality)
 
-    def select_spellings(self, mask: NDArray[np.bool_], locality_keys: set[str]) -> list[Spelling]:
+    def select_streets(
+        self, mask: NDArray[np.bool_], locality_keys: set[str]
+    ) -> dict[tuple[str, ...], list[Street]]:
         """Keep the shortest names that are nearest to the typed town, or else to the origin."""
         names = self.index.names
         indexes = np.flatnonzero(mask)
-        if len(indexes) > MAX_SPELLING_COUNT:
+        if len(indexes) > MAX_NAMESAKE_COUNT:
             centers = names.centers[indexes]
             targets = self.index.localities.list_points(locality_keys)
             if not targets and self.origin:
@@ -150,8 +155,13 @@ class RegionSearch:
             ranks = names.distinctive_word_counts[indexes] * OMITTED_WORD_METERS + (
                 np.min(distances, axis=0) if distances else 0
             )
-            indexes = indexes[ranks.argpartition(MAX_SPELLING_COUNT)[:MAX_SPELLING_COUNT]]
-        return [names.spellings[index] for index in indexes.tolist()]
+            indexes = indexes[ranks.argsort()[:MAX_SPELLING_COUNT]]
+
+        streets_by_words: dict[tuple[str, ...], list[Street]] = {}
+        for index in indexes.tolist():
+            words, street = names.spellings[index]
+            streets_by_words.setdefault(words, []).append(street)
+        return streets_by_words
 
     def locate(
         self, reading: Reading, street: Street, match: NameMatch, locality: TypedLocality

@@ -76,8 +76,8 @@ def save_streets(session: Session, region: Region, streets: Iterable[Street]) ->
 
 
 def load_address_index(session: Session, region: Region) -> AddressIndex:
-    street_rows = session.scalars(
-        select(StreetRow)
+    street_rows = session.execute(
+        select(StreetRow.__table__)
         .where(StreetRow.region_id == region.id)
         .order_by(StreetRow.position)
         .execution_options(yield_per=LOAD_BATCH_SIZE)

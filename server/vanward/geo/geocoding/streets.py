@@ -1,5 +1,6 @@
 """A street with its houses, and the position of a house number on it."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -40,7 +41,7 @@ class Street:
     is_hyphenated: bool
     # HOUSE_DTYPE, sorted by value.
     houses: PointArray
-    # POINT_DTYPE: points along the street, the most central one first.
+    # POINT_DTYPE: points along the street, sorted by distance from the most central one.
     outline: PointArray
 
     @property
@@ -52,6 +53,10 @@ class Position(NamedTuple):
     point: Point
     precision: AddressPrecision
     number: HouseNumber | None
+
+
+def collect_centers(streets: Iterable[Street]) -> PointArray:
+    return np.frombuffer(b"".join(street.outline[:1].tobytes() for street in streets), POINT_DTYPE)
 
 
 def read_point(record: np.void) -> Point:
@@ -80,13 +85,11 @@ def locate_number(street: Street, number: HouseNumber | None) -> list[Position]:
         return [Position(street.center, AddressPrecision.STREET, number)]
 
     values = street.houses["value"]
-    start, end = values.searchsorted([number.value, number.value + 1])
-    same_value = street.houses[start:end]
+    same_value = street.houses[values == number.value]
     exact_positions = [
-        Position(read_point(house), AddressPrecision.EXACT, read_number(house))
-        for house in same_value
-        if read_number(house).suffix.lower() == number.suffix.lower()
-        and not house["is_interpolated"]
+        Position(round_point(lat, lng), AddressPrecision.EXACT, HouseNumber(value, suffix.decode()))
+        for lat, lng, value, suffix, is_interpolated in same_value.tolist()
+        if suffix.decode().lower() == number.suffix.lower() and not is_interpolated
     ]
     if exact_positions:
         return exact_positions
