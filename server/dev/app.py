@@ -46,7 +46,6 @@ def create_dev_app(
         billing=FakeBillingGateway(session_factory, fakes.clock),
     )
     app = create_app(settings, gateways, fakes.clock, route_planner)
-    app.state.fakes_engine = fakes_engine
     app.state.fakes = fakes
     app.include_router(dev.router.router)
     app.include_router(dev.payments_router.router)
