@@ -8,6 +8,10 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['*.mts'],
+      parser: '@typescript-eslint/parser',
+    },
+    {
       files: ['*.ts', '*.tsx'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },

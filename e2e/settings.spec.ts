@@ -81,6 +81,27 @@ test('signing out returns to Sign in and empties the keychain', async ({
   expect((await phone.getState()).token).toBeNull();
 });
 
+test('signing out warns about an edit that has not been sent', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  await owner.createJob(
+    await owner.createClient(),
+    await owner.createService(),
+    toInstant('10:00'),
+  );
+  await phone.openTab('Home');
+  await expect(page.getByRole('button', { name: 'On my way' })).toBeVisible();
+  await phone.setOffline(true);
+  await phone.press('On my way');
+
+  await phone.openTab('Settings');
+  await phone.press('Sign out');
+
+  await expect(phone.getText("1 job edit hasn't been sent.")).toBeVisible();
+});
+
 test('the account is deleted only after the owner acknowledges it', async ({
   owner,
   phone,

@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const MAP_TIMEOUT_MS = 60_000;
+const MAX_ATTEMPTS = 8;
+const ATTEMPT_INTERVAL_MS = 150;
 
 const DEFAULT_SETTINGS = {
   width: 390,
@@ -42,10 +45,19 @@ const applySettings = async (page: Page, settings: Settings) => {
   }, settings);
 };
 
+/** A map's page sets `data-streets` once it has drawn its tiles or given up. */
+const waitForMaps = async (page: Page) => {
+  for (const frame of await page.locator('iframe:visible').all()) {
+    await frame
+      .contentFrame()
+      .locator('body[data-streets]')
+      .waitFor({ state: 'attached', timeout: MAP_TIMEOUT_MS });
+  }
+};
+
 /** Retakes the picture until two in a row are equal, so that layout and map tiles have settled. */
 const saveStableScreenshot = async (page: Page, path: string) => {
-  const MAX_ATTEMPTS = 8;
-  const ATTEMPT_INTERVAL_MS = 150;
+  await waitForMaps(page);
   let previousImage: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
     await page.waitForTimeout(ATTEMPT_INTERVAL_MS);

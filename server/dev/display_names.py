@@ -1,7 +1,8 @@
-"""Prints the CLDR names of countries and currencies for the app. Hermes has no Intl.DisplayNames."""
+"""Prints CLDR country and currency names for the app, because Hermes lacks Intl.DisplayNames."""
 
 import json
 
+import typer
 from babel import Locale
 from babel.numbers import get_territory_currencies
 from phonenumbers import SUPPORTED_REGIONS
@@ -26,4 +27,4 @@ def build_display_names(language: Language) -> dict[str, dict[str, str]]:
 
 if __name__ == "__main__":
     names_by_language = {language.value: build_display_names(language) for language in Language}
-    print(json.dumps(names_by_language, ensure_ascii=False, sort_keys=True))
+    typer.echo(json.dumps(names_by_language, ensure_ascii=False, sort_keys=True))

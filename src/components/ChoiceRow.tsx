@@ -45,9 +45,7 @@ export const ChoiceRow = ({
       <IconCircle icon={icon} tone={isSelected ? 'primary' : 'neutral'} />
     )}
     <View style={styles.text}>
-      <AppText variant={isSelected || description ? 'bodyStrong' : 'body'}>
-        {label}
-      </AppText>
+      <AppText variant="bodyStrong">{label}</AppText>
       {description ? (
         <AppText variant="detail" color="textSecondary">
           {description}

@@ -9,6 +9,8 @@ import type { Choice } from '../components';
 import type { Language } from '../services/api/models';
 import displayNames from './displayNames.generated.json';
 
+const MAX_LISTED_COUNTRIES = 3;
+
 const getCountryName = (language: Language, country: string): string => {
   const names: Record<string, string> = displayNames[language].countries;
   return names[country] ?? country;
@@ -62,7 +64,11 @@ export const listTimezoneChoices = (
     return {
       value: timezone,
       label: city,
-      description: [offset, ...countries].join(' · '),
+      // A zone that many countries share would list all of them.
+      description: [
+        offset,
+        ...(countries.length > MAX_LISTED_COUNTRIES ? [] : countries),
+      ].join(' · '),
     };
   });
   return sortByLabel(choices, language);

@@ -33,6 +33,7 @@ interface AddressFieldProps<Values extends FieldValues> {
   variant?: 'inline' | 'sheet';
   isOptional?: boolean;
   isLabelHidden?: boolean;
+  isUnitHidden?: boolean;
   hint?: string;
   autoFocus?: boolean;
   onSelect?: (suggestion: AddressSuggestion) => void;
@@ -46,6 +47,7 @@ export const AddressField = <Values extends FieldValues>({
   variant = 'inline',
   isOptional = false,
   isLabelHidden,
+  isUnitHidden = false,
   hint,
   autoFocus,
   onSelect,
@@ -110,7 +112,7 @@ export const AddressField = <Values extends FieldValues>({
           onPress={() => setIsSheetOpen(true)}
         />
       )}
-      {address && (
+      {address && !isUnitHidden && (
         <TextField
           label={t('address.unit')}
           value={address.unit ?? ''}

@@ -3,12 +3,20 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState, Screen } from '../../components';
 import { useRefresh } from '../../hooks/useRefresh';
+import { useAppSelector } from '../../store/hooks';
+import { LaunchScreen } from './LaunchScreen';
 
 /** Shown to a signed-in user until the first sync succeeds. */
 export const BusinessUnavailableScreen = () => {
   const { t } = useTranslation();
   const { isRefreshing, refresh } = useRefresh();
+  const hasSyncFailed = useAppSelector(
+    ({ connection }) => !connection.isConnected || connection.failureCount > 0,
+  );
 
+  if (!hasSyncFailed) {
+    return <LaunchScreen />;
+  }
   return (
     <Screen contentStyle={styles.content}>
       <EmptyState

@@ -99,6 +99,7 @@ export const BusinessProfileScreen = ({
       <LogoSection />
       <NameFields form={form} />
       <AddressField
+        isUnitHidden
         variant="sheet"
         control={form.control}
         name="baseAddress"

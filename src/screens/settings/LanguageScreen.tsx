@@ -48,7 +48,11 @@ export const LanguageScreen = () => {
                 ? t('settings.language.system')
                 : NATIVE_LANGUAGE_NAMES[preference]
             }
-            description={t(`settings.language.descriptions.${preference}`)}
+            description={
+              preference === appLanguage
+                ? undefined
+                : t(`settings.language.descriptions.${preference}`)
+            }
             isSelected={preferences.language === preference}
             onPress={() => chooseLanguage(preference)}
           />

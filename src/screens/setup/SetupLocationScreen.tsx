@@ -38,6 +38,7 @@ export const SetupLocationScreen = ({
     >
       <AddressField
         isLabelHidden
+        isUnitHidden
         control={form.control}
         name="baseAddress"
         label={t('business.baseAddress.label')}
@@ -63,5 +64,5 @@ export const SetupLocationScreen = ({
 };
 
 const styles = StyleSheet.create({
-  map: { height: 170, borderRadius: radii.card, overflow: 'hidden' },
+  map: { height: 220, borderRadius: radii.card, overflow: 'hidden' },
 });
