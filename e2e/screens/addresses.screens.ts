@@ -1,4 +1,4 @@
-import { ADDRESSES, API_URL, captureScreen, test } from '../support';
+import { ADDRESSES, API_URL, captureScreen, expect, test } from '../support';
 import { openAddressSheet } from '../support/addressSheet';
 
 test.beforeEach(({ phone, owner }) => openAddressSheet(phone, owner));
@@ -17,6 +17,7 @@ test('address search', async ({ phone, page }) => {
   await captureScreen(page, 'address-not-chosen');
 
   await phone.press('Address:');
+  await expect(page.getByRole('dialog').getByRole('textbox')).toBeFocused();
   await phone.fill('Address', 'Zabala 1400 bis apto 3');
   await phone.press(/^Zabala 1400 bis/);
   await captureScreen(page, 'address-approximate');

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { Owner } from './owner';
 import type { Phone } from './phone';
 
@@ -8,4 +10,7 @@ export const openAddressSheet = async (phone: Phone, owner: Owner) => {
   await phone.press('Add your first client');
   await phone.fill('Name', 'Priya Nair');
   await phone.press('Address:');
+  await expect(
+    phone.page.getByRole('textbox', { name: 'Address', exact: true }),
+  ).toBeFocused();
 };

@@ -131,6 +131,12 @@ def test_a_number_in_a_street_name_is_not_a_house_number(tmp_path):
     assert search(index, "31 de Julio") == []
 
 
+def test_a_numbered_street_is_not_a_house_on_a_road_named_by_its_type(tmp_path):
+    index = build_index(build_street("Pasaje", []), tmp_path, "UY")
+
+    assert search(index, "Pasaje 753 4485") == []
+
+
 def test_a_missing_number_is_interpolated_between_its_neighbours(town):
     [suggestion] = search(town, "45 Alder Road")
 

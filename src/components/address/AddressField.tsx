@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import {
   useController,
@@ -22,6 +21,7 @@ import {
   type AddressSuggestion,
 } from './addressInput';
 import { AddressSearch } from './AddressSearch';
+import { AddressSheetContent } from './AddressSheetContent';
 
 const MAX_UNIT_LENGTH = 60;
 
@@ -131,17 +131,7 @@ export const AddressField = <Values extends FieldValues>({
         onClose={() => setIsSheetOpen(false)}
         title={label}
       >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.sheetContent}
-        >
-          <AddressSearch
-            {...searchProps}
-            isLabelHidden
-            autoFocus
-            hint={addressDetails}
-          />
-        </BottomSheetScrollView>
+        <AddressSheetContent {...searchProps} hint={addressDetails} />
       </Sheet>
     </View>
   );
@@ -149,5 +139,4 @@ export const AddressField = <Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
-  sheetContent: { padding: spacing.gutter, paddingTop: spacing.xs },
 });

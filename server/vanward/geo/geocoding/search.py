@@ -198,6 +198,10 @@ def is_plausible(reading: Reading, match: NameMatch) -> bool:
     # "31 de Julio" is a street that does not exist, not number 31 of "18 de Julio".
     if reading.is_number_first and reading.words[0] in PARTICLES and not match.is_complete:
         return reading.is_open_ended and not any(map(str.isdigit, match.omitted_words))
+    # Likewise "Pasaje 753 4485" is not number 753 of a road that is mapped as "Pasaje".
+    has_other_number = any(map(str.isdigit, reading.trailing_words[:1]))
+    if not reading.is_number_first and has_other_number and STREET_TYPES.issuperset(reading.words):
+        return False
     if not reading.is_number_first and reading.words[-1] in PARTICLES and not match.is_complete:
         return False
     return str(reading.number.first) not in match.omitted_words

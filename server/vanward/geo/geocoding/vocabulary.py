@@ -16,7 +16,7 @@ STREET_TYPE_GROUPS = parse_groups("""
     gardens gdns, grove gr grv, circuit cct, esplanade esp, crossing xing, cove cv, plaza plz,
     loop, mews, row, walk, path, route rte rt, concession conc, extension ext,
     calle cl, camino cno cmno, pasaje pje psje, rambla rbla, ruta, carretera ctra, calzada calz,
-    paseo, peatonal, senda, carrera cra, rue, chemin ch, impasse imp, allee,
+    paseo, peatonal, senda, sendero, carrera cra, rue, chemin ch, impasse imp, allee,
     strasse str, weg, platz pl, gasse, ring, damm, chaussee, ufer
 """)
 DIRECTION_GROUPS = parse_groups("""
