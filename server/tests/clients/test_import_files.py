@@ -80,6 +80,7 @@ def test_utf_8_with_mixed_scripts_is_not_read_as_a_windows_code_page():
         ("first_name", Field.FIRST_NAME),
         ("PhoneNumber", Field.PHONE),
         ("Cell #", Field.PHONE),
+        ("Cellphone", Field.PHONE),
         ("Contact number", Field.PHONE),
         ("WhatsApp", Field.PHONE),
         ("Número de teléfono", Field.PHONE),

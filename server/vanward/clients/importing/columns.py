@@ -65,7 +65,7 @@ HEADER_ALIASES = {
 OPTIONAL_WORD_PATTERN = re.compile(
     r"\b(customers?|clients?|contact|clientes?|contacto|optional|opcional|required|del?|s)\b"
 )
-PHONE = r"(phone|telephone|tel|telf|ph|mobile|cell|cellphone|whatsapp|telefono|celular|cel|movil)s?"
+PHONE = r"(phone|telephone|tel|telf|ph|mobile|cell|whatsapp|telefono|celular|cel|movil)s?"
 PHONE_KIND = (
     r"(text message enabled|primary|main|home|work|business|office|other|car|company|secondary"
     r"|alternate|alt|principal|casa|particular|fijo|trabajo|oficina|otro)"

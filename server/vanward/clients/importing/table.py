@@ -27,6 +27,8 @@ MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 MAX_ROW_COUNT = 10_000
 MAX_HEADER_LINE_NUMBER = 30
 MAX_HEADER_LENGTH = 50_000
+# Housecall Pro repeats 7 columns for each address of the client who has the most.
+MAX_COLUMN_COUNT = 1200
 
 # In order of preference: most UTF-8 is also valid cp1252, but rarely the reverse.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -121,7 +123,8 @@ def find_header(lines: list[str]) -> Header:
 
 
 def split_header(line: str, delimiter: str) -> list[str]:
-    return next(csv.reader([line[:MAX_HEADER_LENGTH]], delimiter=delimiter, skipinitialspace=True))
+    reader = csv.reader([line[:MAX_HEADER_LENGTH]], delimiter=delimiter, skipinitialspace=True)
+    return next(reader)[:MAX_COLUMN_COUNT]
 
 
 def read_rows(lines: list[str], header: Header) -> Iterator[Row]:
@@ -137,9 +140,10 @@ def read_rows(lines: list[str], header: Header) -> Iterator[Row]:
         for raw_cells in reader:
             row_number += 1
             cells = [clean_cell(cell) for cell in raw_cells]
+            if not any(cells):
+                continue
             cells += [""] * (len(header.columns) - len(cells))
-            is_header = all(cells[column.index] == column.header for column in header.columns)
-            if any(cells) and not is_header:
+            if any(cells[column.index] != column.header for column in header.columns):
                 yield Row(row_number, cells)
     except csv.Error as error:
         raise InvalidInputError(
