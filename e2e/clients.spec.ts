@@ -79,8 +79,9 @@ test('search works offline and ignores accents', async ({ owner, phone }) => {
     address: ADDRESSES.puntaCarretas,
   });
   await phone.launch(owner);
-  await phone.setOffline(true);
   await phone.openTab('Clients');
+  await expect(phone.getText('Tom Becker')).toBeVisible();
+  await phone.setOffline(true);
 
   await phone.fill('Name, phone or street', 'minones');
 
@@ -156,4 +157,25 @@ test('deleting a client asks first, and their job keeps the name', async ({
     clientId: null,
     clientName: 'Priya Nair',
   });
+});
+
+test('the picker creates a client from the search text', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  await owner.createService();
+  await phone.launch(owner);
+  await phone.press('New job');
+  await phone.press('Choose a client');
+  await phone.fill('Name, phone or street', 'Marta Gil');
+
+  await phone.press('New client');
+  await phone.press(/^Address/);
+  await phone.fill('Address', 'zabala 1401');
+  await phone.press(/^Zabala 1401/);
+  await phone.press('Save client');
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Marta Gil' })).toBeVisible();
 });

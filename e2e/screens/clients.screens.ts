@@ -114,3 +114,16 @@ test('client form', async ({ owner, phone, page }) => {
   await phone.press('New client');
   await captureScreen(page, 'client-form-offline');
 });
+
+test('client picker', async ({ owner, phone, page }) => {
+  await createClients(owner);
+  await owner.createClient({ name: 'Ken Ito' });
+  await owner.createClient({ name: 'Tom Becker' });
+  await phone.launch(owner);
+  await phone.press('New job');
+  await phone.press('Choose a client');
+  await captureScreen(page, 'client-picker');
+  await phone.fill('Name, phone or street', 'Marta Gil');
+  await phone.press('New client');
+  await captureScreen(page, 'client-picker-new');
+});

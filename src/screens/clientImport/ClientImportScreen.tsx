@@ -9,6 +9,7 @@ import {
   Screen,
   ScreenHeader,
   showToast,
+  SkeletonList,
 } from '../../components';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -52,6 +53,9 @@ export const ClientImportScreen = ({
   };
 
   if (result) {
+    const hasWarnings = result.rows.some(
+      row => row.outcome === 'added' && row.warnings.length > 0,
+    );
     return (
       <Screen
         header={header}
@@ -66,7 +70,9 @@ export const ClientImportScreen = ({
           icon="check"
           tone="success"
           title={t('clientImport.done.title')}
-          message={t('clientImport.done.message')}
+          message={t(
+            `clientImport.done.${hasWarnings ? 'withWarnings' : 'message'}`,
+          )}
         />
         <ImportCounts {...result} />
       </Screen>
@@ -81,6 +87,7 @@ export const ClientImportScreen = ({
           fileName={file.name}
           progress={progress}
         />
+        <SkeletonList rowCount={5} />
       </Screen>
     );
   }
