@@ -9,9 +9,9 @@ import * as documentPicker from '@react-native-documents/picker';
 import {
   AppRegistry,
   Linking,
-  NativeModules,
   Platform,
   Share,
+  TurboModuleRegistry,
 } from 'react-native';
 import blobUtil from 'react-native-blob-util';
 import * as imagePicker from 'react-native-image-picker';
@@ -40,7 +40,8 @@ const storage = createAsyncStorage('vanward');
 const apiUrl = resolveApiUrl({
   // Babel replaces this expression with the variable's value at build time.
   configuredUrl: process.env.VANWARD_API_URL,
-  bundleUrl: NativeModules.SourceCode.getConstants().scriptURL,
+  bundleUrl:
+    TurboModuleRegistry.getEnforcing('SourceCode').getConstants().scriptURL,
 });
 
 /** @type {import('./src/services/deviceServices').DeviceServices} */
