@@ -11,7 +11,7 @@ import { JobPaymentBadge, JobStatusBadge } from './JobStatusBadge';
 import { StatusBadge } from './StatusBadge';
 import { Touchable } from './Touchable';
 
-const LEADING_WIDTH = 48;
+const LEADING_WIDTH = 52;
 
 interface JobFlags {
   isNext?: boolean;

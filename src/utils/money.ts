@@ -8,7 +8,8 @@ const ZERO_DECIMAL_CURRENCIES =
 /** Tax rates have up to four decimals. */
 const RATE_SCALE = 10_000n;
 
-const AMOUNT_IN_TEXT = /^[^\d.,\-−]*([\d.,]+)[^\d]*$/;
+// A symbol or code may come before the digits or after them. A lone letter, as in `5k`, may not.
+const AMOUNT_IN_TEXT = /^[^\d.,\-−]*([\d.,]+)(?![a-z]$)[^\d.,]*$/i;
 const SPACES_AND_APOSTROPHES = /[\s'’\u200b-\u200f\u202a-\u202e]/g;
 // The middle groups have two digits in India.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:([.,])\d{2,3}(?=\1))*[.,]\d{3}$/;

@@ -64,7 +64,8 @@ export const JobHeroCard = ({
           ) : null}
         </AppText>
         <AppText variant="bodyStrong" color="onGradient" numberOfLines={3}>
-          {job.serviceName} · {job.clientName} · {formatTime(job.start)}
+          {job.serviceName} · {job.clientName} ·{' '}
+          {formatTime(job.start).replace(' ', '\u00a0')}
         </AppText>
         <View style={styles.detailLine}>
           <Icon name={detailIcon} size={18} color="onGradientSecondary" />

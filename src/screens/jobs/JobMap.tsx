@@ -7,7 +7,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../theme';
 import type { JobLeg } from './useJobLeg';
 
-const HEIGHT_RATIO = 0.36;
+const HEIGHT_RATIO = 0.32;
 
 export const JobMap = ({
   leg: { job, origin, stopNumber },

@@ -7,7 +7,6 @@ import {
   Button,
   Card,
   EmptyState,
-  ErrorBanner,
   ErrorState,
   IconButton,
   ListCard,
@@ -16,9 +15,8 @@ import {
   ScreenHeader,
   SkeletonList,
 } from '../../components';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useCsvExport } from '../../hooks/useCsvExport';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -37,7 +35,7 @@ const YearLog = ({ mileage }: { mileage: Schemas['MileageResponse'] }) => {
   if (jobCount === 0) {
     return (
       <EmptyState
-        icon="counter"
+        icon="road-variant"
         tone="travel"
         title={t('route.mileage.emptyTitle')}
         message={t('route.mileage.emptyMessage')}
@@ -89,39 +87,29 @@ const YearLog = ({ mileage }: { mileage: Schemas['MileageResponse'] }) => {
 
 export const MileageScreen = () => {
   const { t } = useTranslation();
-  const { files } = useDeviceServices();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const currentYear = Number(useToday().slice(0, 4));
   const [year, setYear] = useState(currentYear);
   const { data, error, refetch } = useApiQuery('/mileage', { query: { year } });
-  const csvExport = useApiMutation(async api => {
-    const query = { from: `${year}-01-01`, to: `${year}-12-31` };
-    const text = await api.get('/mileage.csv', { query });
-    await files.exportFile({
-      name: `mileage-${year}.csv`,
-      mimeType: 'text/csv',
-      text,
-    });
-  });
+  const { exportCsv, isExporting } = useCsvExport(`mileage-${year}.csv`, api =>
+    api.get('/mileage.csv', {
+      query: { from: `${year}-01-01`, to: `${year}-12-31` },
+    }),
+  );
 
   return (
     <Screen
       header={<ScreenHeader title={t('route.mileage.title')} />}
       onRefresh={refetch}
       footer={
-        <>
-          <ErrorBanner
-            message={csvExport.error && getErrorMessage(csvExport.error)}
-          />
-          <Button
-            icon="export-variant"
-            label={t('route.mileage.export', { year })}
-            isLoading={csvExport.isPending}
-            isDisabled={!isOnline || !data?.distanceMeters}
-            onPress={() => csvExport.run()}
-          />
-        </>
+        <Button
+          icon="export-variant"
+          label={t('route.mileage.export', { year })}
+          isLoading={isExporting}
+          isDisabled={!isOnline || !data?.distanceMeters}
+          onPress={exportCsv}
+        />
       }
     >
       <View style={styles.line}>

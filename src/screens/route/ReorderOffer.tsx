@@ -20,7 +20,7 @@ export const ReorderOffer = ({
   const { formatDuration } = useFormatter();
   const isOnline = useIsOnline();
   const hasScheduledJob = stops.some(job => job.status === 'scheduled');
-  const { data, error, refetch } = useApiQuery(
+  const { data, error, isFetching, refetch } = useApiQuery(
     '/schedule/reorder',
     { query: { date } },
     { refetchOnSync: true, skip: !hasScheduledJob },
@@ -60,10 +60,15 @@ export const ReorderOffer = ({
           duration: formatDuration(data.savedMin),
         })}
         message={t('route.reorder.moveCount', { count: data.moves.length })}
-        action={{
-          label: t('route.reorder.title'),
-          onPress: () => setReviewed(data),
-        }}
+        // While a new proposal loads, this one may ignore a pin that was just set.
+        action={
+          isFetching
+            ? undefined
+            : {
+                label: t('route.reorder.title'),
+                onPress: () => setReviewed(data),
+              }
+        }
       />
     );
   };

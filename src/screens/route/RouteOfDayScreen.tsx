@@ -114,7 +114,7 @@ export const RouteOfDayScreen = ({
           <View>
             <Divider />
             <ListRow
-              icon="counter"
+              icon="road-variant"
               tone="travel"
               title={t('route.mileage.title')}
               subtitle={t('route.mileage.hint')}
