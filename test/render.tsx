@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -44,5 +44,8 @@ export const renderWithStore = async (
   options?: RenderOptions,
 ) => {
   const { wrapper, ...environment } = await createProviders(options);
-  return { ...render(element, { wrapper }), ...environment };
+  const view = render(element, { wrapper });
+  // Lets the effects of the first render read the device services.
+  await act(async () => {});
+  return { ...view, ...environment };
 };
