@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -42,12 +43,16 @@ const JobFormContent = ({ navigation, route }: RootScreenProps<'JobForm'>) => {
 
   const submitForm = form.handleSubmit(async () => {
     const result = await saveJob(hasConflict);
-    // The check explains a conflict that arose after it last ran.
     if (result?.status === 'refused' && result.error.code === 'job_conflict') {
       await scheduleCheck.refetch();
-      clearError();
     }
   });
+  // The check's banner replaces a refusal, once it shows the conflict that caused it.
+  useEffect(() => {
+    if (hasConflict) {
+      clearError();
+    }
+  }, [hasConflict, clearError]);
 
   return (
     <Screen

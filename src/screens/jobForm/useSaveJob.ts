@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components';
@@ -22,6 +22,7 @@ export const useSaveJob = (jobForm: JobForm) => {
   const getJobContact = useGetJobContact();
   const [isSaving, setIsSaving] = useState(false);
   const [error, setError] = useState<ApiFailure | null>(null);
+  const clearError = useCallback(() => setError(null), []);
 
   const canNotifyClient = Boolean(
     job &&
@@ -77,7 +78,7 @@ export const useSaveJob = (jobForm: JobForm) => {
     saveJob,
     isSaving,
     error,
-    clearError: () => setError(null),
+    clearError,
     canNotifyClient,
   };
 };
