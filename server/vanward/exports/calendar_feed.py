@@ -48,7 +48,8 @@ def render_feed(session: Session, token: str, now: datetime) -> bytes:
     )
     for job in session.scalars(job_query):
         calendar.add_component(build_event(job, now))
-    return calendar.to_ical()
+    content: bytes = calendar.to_ical()
+    return content
 
 
 def build_event(job: Job, now: datetime) -> Event:

@@ -105,7 +105,9 @@ def resolve_address(context: AppContext, parts: AddressParts) -> Address | None:
     try:
         return Address.model_validate(values)
     except ValidationError:
-        parts_without_unit = {part: text for part, text in parts.items() if part is not Field.UNIT}
+        parts_without_unit: AddressParts = {
+            part: text for part, text in parts.items() if part is not Field.UNIT
+        }
         query = format_address(parts_without_unit)[:MAX_SHORT_TEXT_LENGTH]
         address = match_addresses(context, [query])[query]
     if address and Field.UNIT in parts:
