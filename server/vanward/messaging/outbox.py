@@ -9,6 +9,11 @@ from sqlalchemy.orm import Session
 from vanward.context import Gateways
 from vanward.messaging.models import Channel, OutboxMessage
 
+# The "raw" strategy skips the ORM's bulk path, which costs more than the insert itself.
+ENQUEUE_STATEMENT = (
+    insert(OutboxMessage).on_conflict_do_nothing().execution_options(dml_strategy="raw")
+)
+
 
 @dataclass(frozen=True)
 class Recipient:
@@ -43,7 +48,7 @@ def enqueue_message(
 ) -> None:
     """Queue a message, unless one with `deduplication_key` was queued before."""
     session.execute(
-        insert(OutboxMessage).on_conflict_do_nothing(),
+        ENQUEUE_STATEMENT,
         {
             "business_id": business_id,
             "id": deduplication_key,

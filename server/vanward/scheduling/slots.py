@@ -1,7 +1,9 @@
 """The start times at which a new job fits."""
 
+from bisect import bisect_left, bisect_right
 from collections.abc import Iterator
 from datetime import UTC, date, datetime
+from itertools import dropwhile, groupby
 from typing import NamedTuple
 
 from vanward.geo.travel import Point, PointPair
@@ -25,7 +27,8 @@ class SlotRequest(NamedTuple):
 
 class Slot(NamedTuple):
     start: datetime
-    # How much longer the day's driving becomes. None while the address is unknown.
+    # How much longer the day's driving becomes, the same throughout a gap between jobs.
+    # None while the address is unknown.
     added_travel_min: int | None
 
 
@@ -41,19 +44,47 @@ def list_slots(
     """Return the slots from `first_day` through `last_day` that `availability` offers."""
     earliest_start = now + availability.min_notice_min * MINUTE
     days = list_bookable_days(availability, first_day, last_day, schedule.get_day(now))
-    candidates = [
-        candidate
+    gaps = [
+        gap
         for day in days
-        for candidate in list_candidates(schedule, availability, request, day)
-        if candidate.start >= earliest_start
+        for gap in split_into_gaps(
+            schedule, list_candidates(schedule, availability, request, day, earliest_start)
+        )
     ]
-    travel.load_legs(list_required_pairs(schedule, candidates))
-    return [
-        Slot(candidate.start, calculate_added_travel_min(schedule, candidate, travel))
-        for candidate in candidates
-        if find_conflict(schedule, candidate, travel) is None
-        and is_reachable(schedule, candidate, now, travel)
-    ]
+    travel.load_legs(list_required_pairs(schedule, [gap[0] for gap in gaps]))
+    return [slot for gap in gaps for slot in list_gap_slots(schedule, gap, now, travel)]
+
+
+def split_into_gaps(schedule: Schedule, candidates: list[Candidate]) -> list[list[Candidate]]:
+    """Group one day's candidates that have the same neighbouring jobs, blocks and drives."""
+    block_starts = [block.start for block in schedule.blocks]
+
+    def identify_gap(candidate: Candidate) -> tuple[int, int, date]:
+        return (
+            bisect_right(schedule.starts, candidate.start),
+            bisect_left(block_starts, candidate.end),
+            schedule.get_day(candidate.free_at),
+        )
+
+    return [list(gap) for _, gap in groupby(candidates, identify_gap)]
+
+
+def list_gap_slots(
+    schedule: Schedule, gap: list[Candidate], now: datetime, travel: TravelTimes
+) -> list[Slot]:
+    """Within a gap a start can only be too early or too late, so only its ends need checking."""
+
+    def is_unavailable(candidate: Candidate) -> bool:
+        has_conflict = find_conflict(schedule, candidate, travel) is not None
+        return has_conflict or not is_reachable(schedule, candidate, now, travel)
+
+    candidates = list(dropwhile(is_unavailable, gap))
+    if not candidates:
+        return []
+    while len(candidates) > 1 and is_unavailable(candidates[-1]):
+        candidates.pop()
+    added_travel_min = calculate_added_travel_min(schedule, candidates[0], travel)
+    return [Slot(candidate.start, added_travel_min) for candidate in candidates]
 
 
 def list_bookable_days(
@@ -66,7 +97,11 @@ def list_bookable_days(
 
 
 def list_candidates(
-    schedule: Schedule, availability: Availability, request: SlotRequest, day: date
+    schedule: Schedule,
+    availability: Availability,
+    request: SlotRequest,
+    day: date,
+    earliest_start: datetime,
 ) -> list[Candidate]:
     """Return the starts inside the working hours of `day` that overlap no job."""
     duration = request.duration_min * MINUTE
@@ -79,7 +114,7 @@ def list_candidates(
     return [
         Candidate(start, start + duration, request.buffer_min, request.point)
         for start in sorted(starts)
-        if schedule.is_free(start, start + duration)
+        if start >= earliest_start and schedule.is_free(start, start + duration)
     ]
 
 

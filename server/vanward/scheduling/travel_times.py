@@ -24,6 +24,7 @@ class TravelTimes:
         self.route_planner = route_planner
         self.travel_factor = travel_factor
         self.legs: dict[PointPair, Leg] = {}
+        self.minutes_by_trip: dict[tuple[Point, Point, datetime], int] = {}
 
     def load_legs(self, pairs: Iterable[PointPair]) -> None:
         """Route `pairs` in one batch, which is much faster than one get_leg() for each."""
@@ -53,4 +54,7 @@ class TravelTimes:
     ) -> int:
         if origin is None or destination is None:
             return UNKNOWN_ADDRESS_TRAVEL_MIN
-        return self.get_drive(origin, destination, arrive_by).minutes
+        trip = (origin, destination, arrive_by)
+        if trip not in self.minutes_by_trip:
+            self.minutes_by_trip[trip] = self.get_drive(*trip).minutes
+        return self.minutes_by_trip[trip]
