@@ -118,8 +118,12 @@ test('the page opens on the first free day, weeks ahead, and marks full days', a
   owner,
   page,
 }) => {
+  await owner.api.put('/availability', {
+    ...(await owner.api.get<object>('/availability')),
+    minNoticeMin: 34 * 24 * 60,
+  });
   await owner.api.post('/time-blocks', {
-    start: toInstant('00:00'),
+    start: toInstant('00:00', '2027-02-15'),
     end: toInstant('00:00', '2027-02-17'),
   });
 

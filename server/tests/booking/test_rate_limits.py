@@ -2,8 +2,10 @@ import pytest
 from fastapi.testclient import TestClient
 
 from tests.support.booking import CLIENT_PHONE, THURSDAY, get_booking_path
-from tests.support.owner import build_address, deliver_messages
+from tests.support.owner import build_address, deliver_messages, sign_in
 from tests.support.stand_ins import format_instant
+from vanward.messaging.models import Channel
+from vanward.messaging.outbox import MessageContent, Recipient, enqueue_message
 from vanward.rate_limits.counters import RateLimit
 from vanward.settings import RateLimitSettings
 
@@ -109,3 +111,15 @@ def test_texts_are_limited(app, visitor, settings, limit):
     visitor.book("14:00")
 
     assert len(deliver_messages(app, CLIENT_PHONE)) == 1
+
+
+def test_texts_to_the_owner_are_not_limited_like_those_to_a_client(app, context, settings):
+    settings.daily_texts_per_destination = 1
+    business_id = sign_in(app, OTHER_PHONE).get_business()["id"]
+    recipient, content = Recipient(Channel.SMS, OTHER_PHONE), MessageContent("", "New booking")
+
+    with context.session_factory.begin() as session:
+        for key in ("first", "second"):
+            enqueue_message(session, business_id, key, recipient, content, context.clock())
+
+    assert [sms.body for sms in deliver_messages(app, OTHER_PHONE)].count("New booking") == 2

@@ -108,6 +108,12 @@ def test_a_day_off_is_closed_rather_than_full(owner, visitor):
     assert read_json(visitor.request_slots(to=TUESDAY))["openDays"] == [TUESDAY]
 
 
+def test_a_day_whose_hours_are_over_is_closed_rather_than_full(visitor, clock):
+    clock.set_time(parse_local_time("20:00"))
+
+    assert read_json(visitor.request_slots(to=TUESDAY))["openDays"] == [TUESDAY]
+
+
 def test_blocked_time_removes_slots(owner, visitor):
     block = {"start": format_instant("09:00"), "end": format_instant("15:00")}
     read_json(owner.post("/time-blocks", json=block))

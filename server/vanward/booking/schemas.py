@@ -20,7 +20,7 @@ class PublicSlot(ApiModel):
 
 
 class PublicSlotList(ItemList[PublicSlot]):
-    # The bookable days that have working hours. One that has no slot is full.
+    # The bookable days with working hours after the minimum notice. One that has no slot is full.
     open_days: list[date]
 
 

@@ -46,6 +46,7 @@ class SlotSearch:
             return PublicSlotList(items=[], open_days=[])
 
         schedule, slots = self.find_slots(days[0], days[-1])
+        earliest_start = availability.get_earliest_start(self.now)
         recommended_starts = recommend_starts(schedule, slots, self.request.duration_min)
         return PublicSlotList(
             items=[
@@ -56,7 +57,11 @@ class SlotSearch:
                 )
                 for slot in slots
             ],
-            open_days=[day for day in days if list_windows(availability, day, zone)],
+            open_days=[
+                day
+                for day in days
+                if any(end > earliest_start for _, end in list_windows(availability, day, zone))
+            ],
         )
 
     def require_slot(self, start: datetime) -> Schedule:

@@ -1,5 +1,10 @@
 """The last checks before a queued message is handed to a gateway."""
 
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from vanward.auth.models import User
+from vanward.businesses.models import Business
 from vanward.context import AppContext
 from vanward.errors import RateLimitedError
 from vanward.messaging.consent import has_opted_out
@@ -7,6 +12,12 @@ from vanward.messaging.gateways import PermanentDeliveryError
 from vanward.messaging.models import Channel, OutboxMessage
 from vanward.messaging.reminders import is_obsolete_reminder
 from vanward.rate_limits.counters import RateLimit, enforce_rate_limit
+
+
+def is_to_owner(session: Session, message: OutboxMessage) -> bool:
+    """Without a push adapter, the owner gets every notification as a text."""
+    query = select(User.destination).join(Business).where(Business.id == message.business_id)
+    return session.scalar(query) == message.recipient
 
 
 def require_deliverable(context: AppContext, message: OutboxMessage) -> None:
@@ -24,6 +35,7 @@ def require_deliverable(context: AppContext, message: OutboxMessage) -> None:
         destination = f"{message.business_id}:{message.recipient}"
         try:
             enforce_rate_limit(session, context, RateLimit.TEXTS_PER_BUSINESS, message.business_id)
-            enforce_rate_limit(session, context, RateLimit.TEXTS_PER_DESTINATION, destination)
+            if not is_to_owner(session, message):
+                enforce_rate_limit(session, context, RateLimit.TEXTS_PER_DESTINATION, destination)
         except RateLimitedError as error:
             raise PermanentDeliveryError(error.message) from None

@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from typing import Annotated, Literal, Self
 
 from pydantic import Field, StringConstraints, model_validator
@@ -34,6 +34,9 @@ class Availability(ApiModel):
     max_travel_min: Annotated[int, Field(ge=1, le=600)] = 45
     # How long before its start a client can still move or cancel a booking.
     change_cutoff_min: Annotated[int, Field(ge=0, le=60 * MINUTES_PER_DAY)] = MINUTES_PER_DAY
+
+    def get_earliest_start(self, now: datetime) -> datetime:
+        return now + timedelta(minutes=self.min_notice_min)
 
     def get_last_bookable_day(self, today: date) -> date:
         return today + timedelta(days=self.max_advance_days)

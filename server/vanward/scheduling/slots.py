@@ -42,7 +42,7 @@ def list_slots(
     travel: TravelTimes,
 ) -> list[Slot]:
     """Return the slots from `first_day` through `last_day` that `availability` offers."""
-    earliest_start = now + availability.min_notice_min * MINUTE
+    earliest_start = availability.get_earliest_start(now)
     days = list_bookable_days(availability, first_day, last_day, schedule.get_day(now))
     gaps = [
         gap

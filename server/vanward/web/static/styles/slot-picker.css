@@ -30,7 +30,13 @@
   display: grid;
   grid-template-columns: repeat(7, minmax(0, 1fr));
   min-height: 64px;
-  margin-inline: -6px;
+}
+
+/* Keeps each day about 44 px wide on the narrowest phones. */
+@media (max-width: 22rem) {
+  .days {
+    margin-inline: -14px;
+  }
 }
 
 .times {
