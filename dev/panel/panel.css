@@ -11,10 +11,9 @@
 
   flex: 1;
   display: grid;
-  grid-template: 'controls phone activity' minmax(0, 1fr) / minmax(
-      0,
-      370px
-    ) auto minmax(0, 370px);
+  grid-template:
+    'controls phone activity' minmax(0, 1fr) / minmax(0, 370px)
+    auto minmax(0, 370px);
   justify-content: center;
   gap: 0 28px;
   padding: 0 16px;
@@ -236,10 +235,9 @@
   }
 
   @media (width < 1140px) {
-    grid-template: 'phone controls' minmax(0, 1fr) 'phone activity' minmax(
-        0,
-        1fr
-      ) / auto minmax(0, 420px);
+    grid-template:
+      'phone controls' minmax(0, 1fr) 'phone activity' minmax(0, 1fr)
+      / auto minmax(0, 420px);
   }
 
   @media (width < 760px) {

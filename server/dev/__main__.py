@@ -1,5 +1,7 @@
 """The dev entry point: prepares the database, then serves the API with fakes."""
 
+import signal
+from types import FrameType
 from typing import Annotated
 
 import typer
@@ -13,6 +15,12 @@ from dev.fake_tables import create_fake_tables
 from dev.fakes import Fakes
 from dev.regions import import_bundled_region_if_missing
 from vanward.migrate import upgrade_database
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # Ctrl-C arrives once from each parent process, and uvicorn aborts on a repeated SIGINT.
+        super().handle_exit(signal.SIGTERM, frame)
 
 
 def run_dev_server(
@@ -32,7 +40,10 @@ def run_dev_server(
     add_demo_data(app.state.context)
 
     typer.echo(f"API: {settings.public_url}")
-    uvicorn.run(app, host=host, port=port, log_level="warning")
+    config = uvicorn.Config(
+        app, host=host, port=port, log_level="warning", timeout_graceful_shutdown=3
+    )
+    DevServer(config).run()
 
 
 typer.run(run_dev_server)
