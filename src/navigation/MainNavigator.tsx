@@ -16,6 +16,14 @@ import { ServicesScreen } from '../screens/services/ServicesScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
+import { ChargeScreen } from '../screens/charge/ChargeScreen';
+import { PaymentStatusScreen } from '../screens/payments/PaymentStatusScreen';
+import { PaymentDetailScreen } from '../screens/payments/PaymentDetailScreen';
+import { UnpaidJobsScreen } from '../screens/earnings/UnpaidJobsScreen';
+import { PayoutsScreen } from '../screens/payouts/PayoutsScreen';
+import { TaxScreen } from '../screens/receipts/TaxScreen';
+import { ReceiptBrandingScreen } from '../screens/receipts/ReceiptBrandingScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
 import { MODAL_OPTIONS, Stack, useScreenOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -59,6 +67,22 @@ export const MainNavigator = () => {
       />
 
       {/* Payments */}
+      <Stack.Screen
+        name="Charge"
+        component={ChargeScreen}
+        options={MODAL_OPTIONS}
+      />
+      <Stack.Screen
+        name="PaymentStatus"
+        component={PaymentStatusScreen}
+        options={MODAL_OPTIONS}
+      />
+      <Stack.Screen name="PaymentDetail" component={PaymentDetailScreen} />
+      <Stack.Screen name="UnpaidJobs" component={UnpaidJobsScreen} />
+      <Stack.Screen name="Payouts" component={PayoutsScreen} />
+      <Stack.Screen name="Tax" component={TaxScreen} />
+      <Stack.Screen name="ReceiptBranding" component={ReceiptBrandingScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
 
       {/* Booking */}
       <Stack.Screen name="Availability" component={AvailabilityScreen} />

@@ -5,6 +5,7 @@ import {
 
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ClientsScreen } from '../screens/clients/ClientsScreen';
+import { EarningsScreen } from '../screens/earnings/EarningsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
@@ -20,6 +21,7 @@ export const TabNavigator = () => (
     <Tab.Screen name="Home" component={HomeScreen} />
     <Tab.Screen name="Calendar" component={CalendarScreen} />
     <Tab.Screen name="Clients" component={ClientsScreen} />
+    <Tab.Screen name="Earnings" component={EarningsScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
   </Tab.Navigator>
 );

@@ -40,7 +40,8 @@ export type RootStackParamList = {
   DataExport: undefined;
 
   Charge: { jobId?: string; clientId?: string } | undefined;
-  PaymentStatus: { paymentId: string };
+  /** `view` chooses how a pending charge opens. It defaults to the charge's method. */
+  PaymentStatus: { paymentId: string; view?: 'qr' | 'link' };
   PaymentDetail: { paymentId: string };
   UnpaidJobs: undefined;
   Payouts: undefined;

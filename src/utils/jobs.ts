@@ -4,6 +4,9 @@ import { toMilliseconds } from './time';
 export const getBalanceCents = (job: Job): number =>
   Math.max(job.totalCents - job.paidCents, 0);
 
+export const sumBalances = (jobs: Job[]): number =>
+  jobs.reduce((sum, job) => sum + getBalanceCents(job), 0);
+
 export const isChargeable = (job: Job): boolean =>
   job.status !== 'canceled' &&
   (job.paymentState === 'unpaid' || job.paymentState === 'pending');

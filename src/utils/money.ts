@@ -5,8 +5,8 @@ import type { Schemas } from '../services/api/models';
 const ZERO_DECIMAL_CURRENCIES =
   'AFN ALL BIF CLP COP DJF GNF HUF IDR IQD IRR ISK JPY KMF KPW KRW LAK LBP MGA MMK PYG RWF SOS SYP UGX VND VUV XAF XOF XPF YER';
 
-/** Tax rates have up to four decimals. */
-const RATE_SCALE = 10_000n;
+export const TAX_RATE_DECIMALS = 4;
+const RATE_SCALE = BigInt(10 ** TAX_RATE_DECIMALS);
 
 // A symbol or code may come before the digits or after them. A lone letter, as in `5k`, may not.
 const AMOUNT_IN_TEXT = /^[^\d.,\-−]*([\d.,]+)(?![a-z]$)[^\d.,]*$/i;
@@ -57,6 +57,19 @@ export const parseDecimal = (
       significantFraction.padEnd(decimalCount, '0'),
   );
   return Number.isSafeInteger(value) ? value : null;
+};
+
+/** Returns a percentage from 0 to 100, or null. Blank text means no tax. */
+export const parseTaxRate = (text: string): number | null => {
+  // No rate needs a thousands separator, so `8,875` is a decimal in every locale.
+  const scaledRate = parseDecimal(
+    text.trim().replace(',', '.') || '0',
+    TAX_RATE_DECIMALS,
+  );
+  const scale = Number(RATE_SCALE);
+  return scaledRate === null || scaledRate > 100 * scale
+    ? null
+    : scaledRate / scale;
 };
 
 const divideRoundingHalfUp = (dividend: bigint, divisor: bigint): number =>

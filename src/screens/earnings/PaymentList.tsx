@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  ErrorBanner,
+  ErrorState,
+  ListCard,
+  SkeletonList,
+} from '../../components';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useToday } from '../../hooks/useNow';
+import { useBusiness, usePayments } from '../../hooks/useRecords';
+import type { Payment } from '../../services/api/models';
+import type { DateRange } from './earningsPeriod';
+import { PaymentRow } from './PaymentRow';
+import { usePaidPayments } from './useEarnings';
+
+const PaymentCard = ({ payments }: { payments: Payment[] }) => {
+  const today = useToday();
+  return (
+    <ListCard>
+      {payments.map(payment => (
+        <PaymentRow key={payment.id} payment={payment} today={today} />
+      ))}
+    </ListCard>
+  );
+};
+
+export const PendingCharges = () => {
+  const charges = usePayments().filter(({ status }) => status === 'pending');
+  return charges.length > 0 ? <PaymentCard payments={charges} /> : null;
+};
+
+export const PaymentList = ({ range }: { range: DateRange }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  // The first payment locks the currency.
+  const hasHistory = useBusiness().isCurrencyLocked;
+  const { items, firstPageError, refetch, ...paging } = usePaidPayments(range);
+
+  if (!items) {
+    return firstPageError ? (
+      <ErrorState message={getErrorMessage(firstPageError)} onRetry={refetch} />
+    ) : (
+      <SkeletonList />
+    );
+  }
+  if (items.length === 0) {
+    const scope = hasHistory ? 'period' : 'first';
+    return (
+      <EmptyState
+        icon="wallet-outline"
+        tone="success"
+        title={t(`earnings.empty.${scope}.title`)}
+        message={t(`earnings.empty.${scope}.message`)}
+        action={{
+          icon: 'qrcode',
+          label: t('earnings.empty.action'),
+          onPress: () => navigate('Charge'),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <PaymentCard payments={items} />
+      <ErrorBanner message={paging.error && getErrorMessage(paging.error)} />
+      {paging.hasMore && (
+        <Button
+          variant="secondary"
+          label={t('earnings.showMore')}
+          isLoading={paging.isLoadingMore}
+          onPress={paging.loadMore}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  AppText,
+  Banner,
+  Button,
+  FocusedStatusBar,
+  GradientBackground,
+  Icon,
+  IconButton,
+  QrCode,
+} from '../../components';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useBusiness } from '../../hooks/useRecords';
+import type { Payment } from '../../services/api/models';
+import { spacing } from '../../theme';
+import { AmountFigure } from './AmountFigure';
+import { useTextLink } from './usePaymentLink';
+import { useWaitingStatus } from './useWaitingStatus';
+
+const MAX_WIDTH_RATIO = 0.85;
+const MAX_HEIGHT_RATIO = 0.42;
+
+const WaitingStatus = ({ payment }: { payment: Payment }) => {
+  const { state, icon, label } = useWaitingStatus(payment);
+
+  if (state === 'declined') {
+    return <Banner tone="error" icon={icon} message={label} />;
+  }
+  return (
+    <View accessible role="status" aria-live="polite" style={styles.status}>
+      <Icon name={icon} size={18} color="onGradientSecondary" />
+      <AppText color="onGradientSecondary" style={styles.statusText}>
+        {label}
+      </AppText>
+    </View>
+  );
+};
+
+interface QrViewProps {
+  payment: Payment;
+  onLinkSent: () => void;
+  onCancel: () => void;
+}
+
+export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
+  const { t } = useTranslation();
+  const { goBack } = useNavigation();
+  const business = useBusiness();
+  const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { textLink, isTexting } = useTextLink();
+
+  const sendLink = async () => {
+    if (await textLink(payment)) {
+      onLinkSent();
+    }
+  };
+
+  return (
+    <View style={styles.screen}>
+      <GradientBackground />
+      <FocusedStatusBar barStyle="light-content" />
+      <View style={[styles.bar, { marginTop: insets.top }]}>
+        <IconButton
+          variant="onGradient"
+          icon="close"
+          label={t('common.close')}
+          onPress={goBack}
+        />
+        <IconButton
+          variant="onGradient"
+          icon="trash-can-outline"
+          label={t('payments.cancel.action')}
+          isDisabled={!isOnline}
+          onPress={onCancel}
+        />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View>
+          <AppText
+            variant="bodyStrong"
+            color="onGradient"
+            align="center"
+            numberOfLines={2}
+          >
+            {business.name}
+          </AppText>
+          <AmountFigure amountCents={payment.totalCents} color="onGradient" />
+        </View>
+        <QrCode
+          value={payment.url}
+          label={t('payments.qrLabel')}
+          size={Math.min(width * MAX_WIDTH_RATIO, height * MAX_HEIGHT_RATIO)}
+        />
+        <View style={styles.instructions}>
+          <AppText variant="heading" color="onGradient" align="center">
+            {t('payments.scan')}
+          </AppText>
+          <WaitingStatus payment={payment} />
+        </View>
+      </ScrollView>
+      <Button
+        variant="onGradientSecondary"
+        icon="message-text-outline"
+        label={t('payments.textInstead')}
+        isLoading={isTexting}
+        isDisabled={!isOnline}
+        onPress={sendLink}
+        style={[
+          styles.action,
+          { marginBottom: Math.max(insets.bottom, spacing.md) },
+        ]}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: 6,
+    paddingHorizontal: spacing.gutter - 2,
+  },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
+  instructions: { gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  statusText: { flexShrink: 1 },
+  action: { marginHorizontal: spacing.gutter },
+});
