@@ -67,11 +67,14 @@ export const alerts: Alerts = {
   },
   cancel: async jobIds =>
     updateDeviceState({ scheduledAlerts: listAlertsExcept(jobIds) }),
-  subscribeToTaps: listener =>
-    watchDeviceState('tappedJobId', jobId => {
+  subscribeToTaps: listener => {
+    const reportTap = (jobId: string | null) => {
       if (jobId) {
         updateDeviceState({ tappedJobId: null });
         listener(jobId);
       }
-    }),
+    };
+    reportTap(getDeviceState().tappedJobId);
+    return watchDeviceState('tappedJobId', reportTap);
+  },
 };

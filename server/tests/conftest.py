@@ -78,6 +78,7 @@ def app(monkeypatch, shared_app, create_shared_engine, settings, fakes, route_pl
     with app.state.context.engine.begin() as connection:
         connection.execute(text("DELETE FROM users; DELETE FROM sign_in_codes"))
         connection.execute(text("DELETE FROM rate_limit_counters; DELETE FROM sms_opt_outs"))
+        connection.execute(text("DELETE FROM booking_slugs"))
 
 
 @pytest.fixture
