@@ -44,7 +44,7 @@ test('a job saved elsewhere appears on Home without a refresh', async ({
   await expect(phone.getText('Today · 1 job')).toBeVisible();
 });
 
-test('an alert fires at the leave-by time, and a tap opens its job', async ({
+test('an alert is set for the leave-by time, and a tap opens its job', async ({
   owner,
   phone,
 }) => {
@@ -55,6 +55,17 @@ test('an alert fires at the leave-by time, and a tap opens its job', async ({
     .toMatchObject([{ jobId: job.id, fireAt: Date.parse(`${job.leaveBy}`) }]);
 
   await phone.updateState({ tappedJobId: job.id });
+
+  await expect(phone.getText('Grey SUV')).toBeVisible();
+});
+
+test('a tap on an alert launches the app on its job', async ({
+  owner,
+  phone,
+}) => {
+  const { job } = await createSingleJob(owner, { notes: 'Grey SUV' });
+
+  await phone.launch(owner, { tappedJobId: job.id });
 
   await expect(phone.getText('Grey SUV')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { tappedJobOpened } from '../../store/alertsSlice';
 import { draftReopened } from '../../store/draftsSlice';
@@ -15,19 +15,24 @@ export const useRequestedNavigation = (): void => {
   const tappedJobId = useAppSelector(state => state.alerts.tappedJobId);
   const draftRoute = useAppSelector(state => state.drafts.interruptedRoute);
 
+  // A navigator sets its initial state after the mount effects of its screens, which would undo
+  // a navigation made in one of them.
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => setIsMounted(true), []);
+
   useEffect(() => {
-    if (draftRoute) {
+    if (isMounted && draftRoute) {
       dispatch(draftReopened());
       navigation.dispatch(
         CommonActions.navigate(draftRoute.name, draftRoute.params),
       );
     }
-  }, [draftRoute, dispatch, navigation]);
+  }, [isMounted, draftRoute, dispatch, navigation]);
 
   useEffect(() => {
-    if (tappedJobId) {
+    if (isMounted && tappedJobId) {
       dispatch(tappedJobOpened());
       navigation.navigate('JobDetail', { jobId: tappedJobId });
     }
-  }, [tappedJobId, dispatch, navigation]);
+  }, [isMounted, tappedJobId, dispatch, navigation]);
 };
