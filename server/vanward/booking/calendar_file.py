@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from icalendar import Calendar, Event
+from icalendar import STATUS, Calendar, Event
 
 from vanward.businesses.models import Business
 from vanward.jobs.models import Job, JobStatus
@@ -18,10 +18,11 @@ def render_calendar_file(business: Business, job: Job, manage_url: str, now: dat
         location=job.address.full_text,
         description=manage_url,
         url=manage_url,
-        status="CANCELLED" if job.status is JobStatus.CANCELED else "CONFIRMED",
+        status=STATUS.CANCELLED if job.status is JobStatus.CANCELED else STATUS.CONFIRMED,
     )
     calendar = Calendar()
     calendar.add("prodid", "-//Vanward//Booking//EN")
     calendar.add("version", "2.0")
     calendar.add_component(event)
-    return calendar.to_ical()
+    content: bytes = calendar.to_ical()
+    return content

@@ -3,7 +3,7 @@
 from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import BigInteger, cast, exists, extract, func, or_, select
+from sqlalchemy import BigInteger, cast, exists, extract, func, literal, or_, select
 from sqlalchemy.orm import Session
 
 from vanward.businesses.models import Business
@@ -68,6 +68,6 @@ def is_obsolete_reminder(session: Session, message: OutboxMessage, now: datetime
         Job.business_id == message.business_id,
         Job.status == JobStatus.SCHEDULED,
         Job.start > now,
-        message.id == REMINDER_KEY,
+        literal(message.id) == REMINDER_KEY,
     )
     return not session.scalar(select(is_job_current))
