@@ -1,4 +1,5 @@
 import asyncio
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -17,7 +18,9 @@ from vanward.settings import Settings
 from vanward.sync.live import RevisionBroadcaster
 from vanward.tasks import create_scheduler
 from vanward.web.error_handlers import register_error_handlers
+from vanward.web.request_log import RequestLogMiddleware
 from vanward.web.routing import get_concurrency_limits
+from vanward.web.security_headers import SecurityHeadersMiddleware
 from vanward.web.static_files import STATIC_MOUNT_PATH, VersionedStaticFiles
 
 # Connections beyond those of requests, for background tasks and for loading regions.
@@ -30,6 +33,8 @@ API_DESCRIPTION = (
     "a repeated key returns the first successful response."
 )
 
+logger = logging.getLogger(__name__)
+
 
 @asynccontextmanager
 async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
@@ -37,6 +42,7 @@ async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     scheduler = create_scheduler(context)
     scheduler.start()
     listener = asyncio.create_task(app.state.broadcaster.listen(context.engine.url))
+    logger.info("Worker started")
     yield
     listener.cancel()
     await run_in_threadpool(scheduler.shutdown)
@@ -59,6 +65,8 @@ def create_api() -> FastAPI:
         app.include_router(router)
     app.mount(STATIC_MOUNT_PATH, VersionedStaticFiles())
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(SecurityHeadersMiddleware)
     return app
 
 

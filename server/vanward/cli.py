@@ -11,6 +11,7 @@ from vanward.app import create_api
 from vanward.billing.commands import plan_commands
 from vanward.migrate import upgrade_database
 from vanward.regions.commands import region_commands
+from vanward.serving import build_uvicorn_options
 from vanward.settings import DatabaseSettings, Settings, load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -32,8 +33,7 @@ def run_server(
         host=host,
         port=port,
         workers=workers,
-        forwarded_allow_ips=settings.trusted_proxies,
-        access_log=False,
+        **build_uvicorn_options(settings),
     )
 
 

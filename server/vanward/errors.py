@@ -10,9 +10,11 @@ ErrorParam = str | int | bool | None
 class ErrorCode(StrEnum):
     # Any route
     IDEMPOTENCY_KEY_REUSED = "idempotency_key_reused"
+    INTERNAL_ERROR = "internal_error"
     INVALID_REQUEST = "invalid_request"
     NOT_FOUND = "not_found"
     RATE_LIMITED = "rate_limited"
+    REQUEST_TOO_LARGE = "request_too_large"
     SERVICE_UNAVAILABLE = "service_unavailable"
     UNAUTHORIZED = "unauthorized"
 
@@ -120,6 +122,10 @@ class ConflictError(ApiError):
     """The request is well formed, but the current state does not allow it."""
 
     status_code = 409
+
+
+class TooLargeError(ApiError):
+    status_code = 413
 
 
 class InvalidInputError(ApiError):

@@ -38,6 +38,7 @@ ROUTERS = [
     vanward.exports.router.router,
     vanward.payments.pages.provider_router,
     vanward.payments.pages.router,
+    vanward.payments.router.creation_router,
     vanward.payments.router.provider_router,
     vanward.payments.router.router,
     vanward.routing.router.router,

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Callable
+from ipaddress import ip_network
 from typing import Annotated, Any, TypeVar
 
 from pydantic import AfterValidator, Field, ImportString, NonNegativeInt, SecretStr, ValidationError
@@ -27,6 +28,13 @@ def validate_secret_key(secret_key: SecretStr) -> SecretStr:
             "such as the output of `openssl rand -hex 32`"
         )
     return secret_key
+
+
+def validate_networks(networks: str) -> str:
+    """uvicorn ignores a mistyped network, and with "*" lets a caller choose its own address."""
+    for network in filter(None, networks.split(",")):
+        ip_network(network.strip())
+    return networks
 
 
 class DatabaseSettings(BaseSettings):
@@ -58,7 +66,7 @@ class Settings(DatabaseSettings, RateLimitSettings):
         str, Field(pattern=r"^https?://[^/]+/?$"), AfterValidator(lambda url: url.rstrip("/"))
     ]
     # Comma-separated addresses or networks whose X-Forwarded-For header is trusted.
-    trusted_proxies: str = ""
+    trusted_proxies: Annotated[str, AfterValidator(validate_networks)] = ""
 
     smtp_url: str = Field(pattern=r"^smtps?://")
     mail_from: str

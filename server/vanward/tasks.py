@@ -7,6 +7,7 @@ from functools import partial
 
 from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
+from sqlalchemy.exc import OperationalError
 
 from vanward.auth.cleanup import delete_expired_credentials
 from vanward.billing.plans import poll_entitlements
@@ -23,6 +24,7 @@ from vanward.messaging.reminders import queue_due_reminders
 from vanward.payments.payouts import poll_payout_accounts
 from vanward.payments.reconciliation import expire_charges, poll_charges
 from vanward.rate_limits.counters import delete_expired_counters
+from vanward.retention import delete_old_records
 from vanward.routing.preloading import prepare_route_planner
 
 Task = Callable[[AppContext], None]
@@ -42,7 +44,18 @@ TASK_INTERVALS: dict[Task, timedelta] = {
     poll_entitlements: timedelta(minutes=1),
     prepare_route_planner: timedelta(seconds=1),
     delete_expired_credentials: timedelta(minutes=10),
+    delete_old_records: timedelta(hours=1),
 }
+
+logger = logging.getLogger(__name__)
+
+
+def run_task(task: Task, context: AppContext) -> None:
+    """Log one line for a database outage, instead of a stack trace each second."""
+    try:
+        task(context)
+    except OperationalError as error:
+        logger.warning("Database operation of a task failed: %s", type(error.orig).__name__)
 
 
 def create_scheduler(context: AppContext) -> BackgroundScheduler:
@@ -54,5 +67,7 @@ def create_scheduler(context: AppContext) -> BackgroundScheduler:
         job_defaults={"coalesce": True, "misfire_grace_time": None},
     )
     for task, interval in TASK_INTERVALS.items():
-        scheduler.add_job(task, "interval", args=[context], seconds=interval.total_seconds())
+        scheduler.add_job(
+            run_task, "interval", args=[task, context], seconds=interval.total_seconds()
+        )
     return scheduler

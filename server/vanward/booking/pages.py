@@ -21,7 +21,7 @@ from vanward.messaging.client_notifications import get_job_contact, list_job_rec
 from vanward.messaging.job_messages import JobEvent, build_manage_url, describe_service
 from vanward.schemas import Id, ShortText
 from vanward.web.dependencies import Context, DatabaseSession
-from vanward.web.pages import PAGE_HEADERS, negotiate_language, render_page
+from vanward.web.pages import negotiate_language, render_page
 from vanward.web.routing import create_router
 
 router = create_router("booking")
@@ -106,5 +106,5 @@ def download_calendar_file(token: Id, session: DatabaseSession, context: Context
     return Response(
         render_calendar_file(business, job, manage_url, context.clock()),
         media_type="text/calendar",
-        headers=PAGE_HEADERS | {"Content-Disposition": 'attachment; filename="booking.ics"'},
+        headers={"Content-Disposition": 'attachment; filename="booking.ics"'},
     )

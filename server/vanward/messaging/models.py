@@ -38,7 +38,7 @@ class OutboxMessage(OwnedRow):
     attempt_count: Mapped[int] = mapped_column(default=0)
     # Also the end of the lease while a worker is sending.
     next_attempt_at: Mapped[datetime]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class SmsOptOut(Base):

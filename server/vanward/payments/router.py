@@ -1,6 +1,8 @@
+from contextlib import suppress
 from typing import Annotated
 
 from fastapi import Depends, Header, Query, Request
+from pydantic import ValidationError
 
 from vanward.auth.dependencies import CurrentBusiness
 from vanward.businesses.models import PayoutsStatus
@@ -23,15 +25,27 @@ from vanward.payments.schemas import (
 )
 from vanward.schemas import Id, ItemList
 from vanward.web.dependencies import Context, DatabaseSession, DateRangeQuery
-from vanward.web.routing import ProviderRoute, create_router
+from vanward.web.routing import ProviderRoute, TransactionalRoute, create_router
+
+
+class PaymentCreationRoute(ProviderRoute):
+    """Cash needs no provider, so it does not queue behind charges that wait for one."""
+
+    def get_concurrency_group(self, body: bytes) -> str:
+        with suppress(ValidationError):
+            if PaymentCreate.model_validate_json(body).method.is_card:
+                return ProviderRoute.concurrency_group
+        return TransactionalRoute.concurrency_group
+
 
 router = create_router("payments")
+creation_router = create_router("payments", PaymentCreationRoute)
 provider_router = create_router("payments", ProviderRoute)
 
 IdempotencyKey = Annotated[str | None, Header(include_in_schema=False)]
 
 
-@provider_router.post("/payments", status_code=201)
+@creation_router.post("/payments", status_code=201)
 def create_payment(
     body: PaymentCreate,
     business: CurrentBusiness,

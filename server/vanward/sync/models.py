@@ -38,4 +38,4 @@ class IdempotencyRecord(OwnedRow):
     operation: Mapped[str]
     status_code: Mapped[int]
     body: Mapped[bytes]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)

@@ -8,6 +8,7 @@ from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from vanward.errors import ApiError, ErrorCode, ErrorParam, ErrorResponse
 from vanward.sync.idempotency import AlreadyProcessedError
@@ -47,6 +48,10 @@ def register_error_handlers(app: FastAPI) -> None:
         response = build_error_response(request, error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(request: Request, error: ClientDisconnect) -> Response:
+        return build_error_response(request, 400, ErrorCode.INVALID_REQUEST, "body is incomplete")
 
     @app.exception_handler(OperationalError)
     async def handle_database_failure(request: Request, error: OperationalError) -> Response:

@@ -10,9 +10,6 @@ from vanward.i18n.formatting import Formatter
 from vanward.i18n.translation import Language, translate
 from vanward.web.templating import environment
 
-# Pages show live state, and the URL of a private page is its secret.
-PAGE_HEADERS = {"Cache-Control": "no-store", "Referrer-Policy": "same-origin"}
-
 
 def negotiate_language(request: Request, default: Language = Language.ENGLISH) -> Language:
     """Return the first supported language of Accept-Language, which browsers sort by weight."""
@@ -38,7 +35,7 @@ def render_page(
         public_url=request.app.state.context.settings.public_url,
         **values,
     )
-    return HTMLResponse(html, status_code, PAGE_HEADERS)
+    return HTMLResponse(html, status_code)
 
 
 def is_page_request(request: Request) -> bool:
@@ -46,6 +43,6 @@ def is_page_request(request: Request) -> bool:
 
 
 def render_error_page(request: Request, status_code: int) -> HTMLResponse:
-    is_temporary = status_code in (429, 503)
+    is_temporary = status_code in (429, 500, 503)
     template_name = "unavailable.html" if is_temporary else "not_found.html"
     return render_page(request, template_name, None, status_code)

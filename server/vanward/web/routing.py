@@ -13,6 +13,7 @@ from starlette.requests import HTTPConnection
 
 from vanward.errors import ErrorCode, ErrorResponse, UnavailableError
 from vanward.sync.idempotency import record_idempotent_response
+from vanward.web.body_limits import get_body_limit, limit_body
 
 QUEUE_TIMEOUT_SECONDS = 10
 ISOLATED_CONCURRENCY = 3
@@ -23,13 +24,18 @@ class TransactionalRoute(APIRoute):
 
     concurrency_group = "default"
 
+    def get_concurrency_group(self, body: bytes) -> str:
+        return self.concurrency_group
+
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()
+        max_body_bytes = get_body_limit(self)
 
         async def handle_in_transaction(request: Request) -> Response:
+            request = limit_body(request, max_body_bytes)
             # The body is cached first, so that a slow upload holds no connection.
-            await request.body()
-            async with open_session(request, self.concurrency_group) as session:
+            body = await request.body()
+            async with open_session(request, self.get_concurrency_group(body)) as session:
                 request.state.database_session = session
                 response = await handle_request(request)
                 if session.in_transaction():
@@ -108,6 +114,6 @@ def create_router(
     return APIRouter(
         tags=[tag],
         route_class=route_class,
-        responses={"4XX": refusal, 503: refusal},
+        responses={"4XX": refusal, "5XX": refusal},
         generate_unique_id_function=lambda route: route.name,
     )
