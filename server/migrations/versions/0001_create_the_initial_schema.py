@@ -301,6 +301,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("business_id", "id", name=op.f("pk_idempotency_records")),
     )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
     op.create_table(
         "import_progress",
         sa.Column("business_id", sa.Text(), nullable=False),
@@ -364,6 +370,9 @@ def upgrade() -> None:
         ["channel", "next_attempt_at"],
         unique=False,
         postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_created_at"), "outbox_messages", ["created_at"], unique=False
     )
     op.create_table(
         "services",
@@ -727,6 +736,7 @@ def downgrade() -> None:
     op.drop_table("time_blocks")
     op.drop_index(op.f("ix_services_business_id_revision"), table_name="services")
     op.drop_table("services")
+    op.drop_index(op.f("ix_outbox_messages_created_at"), table_name="outbox_messages")
     op.drop_index(
         op.f("ix_outbox_messages_channel_next_attempt_at"),
         table_name="outbox_messages",
@@ -736,6 +746,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_logos_business_id"), table_name="logos")
     op.drop_table("logos")
     op.drop_table("import_progress")
+    op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_clients_business_id_revision"), table_name="clients")
     op.drop_index(op.f("ix_clients_business_id_phone_e164"), table_name="clients")

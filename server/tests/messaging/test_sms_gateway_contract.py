@@ -4,8 +4,9 @@ import itertools
 
 import pytest
 
+from benchmarks.ports import find_free_port
 from dev.fake_messaging import FakeSmsGateway, MessageLog
-from tests.support.sockets import find_free_port, wait_until
+from tests.support.sockets import wait_until
 from vanward.messaging.gateways import DeliveryError, PermanentDeliveryError
 from vanward.messaging.models import Channel
 

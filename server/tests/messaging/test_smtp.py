@@ -5,7 +5,8 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
-from tests.support.sockets import WAIT_TIMEOUT_SECONDS, find_free_port
+from benchmarks.ports import find_free_port
+from tests.support.sockets import WAIT_TIMEOUT_SECONDS
 from vanward.messaging.gateways import DeliveryError, Email, PermanentDeliveryError
 from vanward.messaging.smtp import SmtpMailGateway
 

@@ -6,7 +6,8 @@ from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from urllib.parse import unquote_to_bytes
 
-from tests.support.sockets import find_free_port, wait_until
+from benchmarks.ports import find_free_port
+from tests.support.sockets import wait_until
 from vanward.messaging.kannel import KannelSmsGateway
 
 CONFIG_TEMPLATE = Path(__file__).with_name("kannel.conf").read_text()

@@ -1,13 +1,7 @@
-import socket
 import time
 
 WAIT_TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.05
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 def wait_until(get_result):
