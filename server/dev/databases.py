@@ -67,3 +67,18 @@ def create_temporary_database(purpose: str) -> Iterator[str]:
         yield database_url
     finally:
         drop_database(database_url)
+
+
+@contextmanager
+def copy_database(database_url: str, suffix: str) -> Iterator[str]:
+    """Yield the URL of a temporary copy. `database_url` must have no open connection."""
+    name = make_url(database_url).database or ""
+    copy_name = f"{name}_{suffix}"
+    with connect_to_cluster(database_url) as connection:
+        statement = sql.SQL("CREATE DATABASE {} TEMPLATE {}")
+        connection.execute(statement.format(sql.Identifier(copy_name), sql.Identifier(name)))
+    copy_url = replace_database_name(database_url, copy_name)
+    try:
+        yield copy_url
+    finally:
+        drop_database(copy_url)
