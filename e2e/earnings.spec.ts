@@ -1,0 +1,103 @@
+import { devApi, expect, test, type Owner, type Phone } from './support';
+import {
+  confirmPayment,
+  createCompletedJob,
+  createPayment,
+  getJob,
+  getLatestPayment,
+} from './support/payments';
+
+const openEarnings = async (phone: Phone, owner: Owner) => {
+  await phone.launch(owner);
+  await phone.openTab('Earnings');
+};
+
+const getTodayBar = (phone: Phone, amount: string) =>
+  phone.page.getByRole('button', { name: `Tuesday, January 12: ${amount}` });
+
+test.beforeEach(({ owner }) => owner.enablePayouts());
+
+test("acceptance 12: today's bar equals the sum of today's three payments", async ({
+  owner,
+  phone,
+}) => {
+  await createPayment(owner, { amountCents: 6435, method: 'cash' });
+  await confirmPayment(
+    owner,
+    await createPayment(owner, { amountCents: 12995, tipCents: 1949 }),
+  );
+  await confirmPayment(
+    owner,
+    await createPayment(owner, { amountCents: 4000 }),
+  );
+
+  await openEarnings(phone, owner);
+
+  await expect(getTodayBar(phone, '$253.79')).toBeVisible();
+});
+
+test("a partial refund lowers today's earnings", async ({ owner, phone }) => {
+  await confirmPayment(
+    owner,
+    await createPayment(owner, { description: 'Gift card' }),
+  );
+  await openEarnings(phone, owner);
+
+  await phone.press('Gift card');
+  await phone.press(/^Refund$/);
+  await phone.fill('Amount to refund', '30');
+  await phone.press('Refund $30.00');
+
+  await expect(phone.getText('Partly refunded')).toBeVisible();
+  await phone.press('Back');
+  await expect(getTodayBar(phone, '$150.00')).toBeVisible();
+});
+
+test('undoing a cash payment makes its job unpaid again', async ({
+  owner,
+  phone,
+}) => {
+  const { job } = await createCompletedJob(owner);
+  await createPayment(owner, { jobId: job.id, method: 'cash' });
+  await openEarnings(phone, owner);
+
+  await phone.press(/Priya Nair.*Cash/);
+  await phone.press('Undo payment');
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Undo payment' })
+    .click();
+
+  await expect(getTodayBar(phone, '$0.00')).toBeVisible();
+  expect((await getJob(owner, job.id)).paymentState).toBe('unpaid');
+});
+
+test('one tap texts a link to a client who still owes', async ({
+  owner,
+  phone,
+}) => {
+  const { client } = await createCompletedJob(owner);
+  await openEarnings(phone, owner);
+  await phone.press(/^Unpaid/);
+
+  await phone.press('Text link: Priya Nair');
+
+  await expect(phone.getText('Link sent')).toBeVisible();
+  const { url } = await getLatestPayment(owner);
+  expect(await devApi.listMessages(client.phoneE164!)).toMatchObject([
+    { body: expect.stringContaining(url) },
+  ]);
+});
+
+test('the payments are exported as a CSV file', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  await openEarnings(phone, owner);
+  const download = page.waitForEvent('download');
+
+  await phone.press('Export payments');
+
+  expect((await download).suggestedFilename()).toBe('payments.csv');
+});
