@@ -3,6 +3,8 @@ import {
   confirmPayment,
   createCompletedJob,
   createPayment,
+  createOverpayment,
+  reportReceiptsAsDelayed,
   getJob,
   getLatestPayment,
 } from './support/payments';
@@ -94,10 +96,43 @@ test('the payments are exported as a CSV file', async ({
   phone,
   page,
 }) => {
+  await createPayment(owner, { method: 'cash' });
   await openEarnings(phone, owner);
   const download = page.waitForEvent('download');
 
   await phone.press('Export payments');
 
   expect((await download).suggestedFilename()).toBe('payments.csv');
+});
+
+test('a job that was paid twice offers to refund the difference', async ({
+  owner,
+  phone,
+}) => {
+  await createOverpayment(owner);
+  await openEarnings(phone, owner);
+
+  await phone.press(/Overpaid/);
+  await phone.press('Refund the difference');
+  await phone.press('Refund $50.00');
+
+  await expect(phone.getText('Partly refunded')).toBeVisible();
+  await expect(phone.getText('was overpaid')).toBeHidden();
+});
+
+test('a receipt that is held up by an outage is shown as waiting', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  const client = await owner.createClient();
+  await confirmPayment(
+    owner,
+    await createPayment(owner, { clientId: client.id }),
+  );
+  await reportReceiptsAsDelayed(page);
+
+  await openEarnings(phone, owner);
+
+  await expect(phone.getText('1 receipt or link is waiting')).toBeVisible();
 });

@@ -11,8 +11,10 @@ import { ADD_ONS } from '../support/bookingPage';
 import {
   confirmPayment,
   createCompletedJob,
+  createOverpayment,
   createPayment,
   openCharge,
+  reportReceiptsAsDelayed,
   showQrCode,
 } from '../support/payments';
 
@@ -113,12 +115,25 @@ test('earnings', async ({ owner, phone, page }) => {
   await captureScreen(page, 'earnings-unpaid');
 });
 
+test('overpayment and outage', async ({ owner, phone, page }) => {
+  await owner.enablePayouts();
+  await createOverpayment(owner);
+  await reportReceiptsAsDelayed(page);
+  await phone.launch(owner);
+  await phone.openTab('Earnings');
+  await captureScreen(page, 'earnings-delayed');
+  await phone.press(/Overpaid/);
+  await captureScreen(page, 'payment-overpaid');
+  await phone.press('Resend');
+  await captureScreen(page, 'payment-resend');
+});
+
 test('payouts', async ({ owner, phone, page }) => {
   await phone.launch(owner);
   await phone.openTab('Earnings');
   await captureScreen(page, 'earnings-empty');
-  await phone.openTab('Payouts');
-  await phone.press(/^Set up payouts$/);
+  await phone.openTab('Home');
+  await phone.press('Set up payouts');
   await captureScreen(page, 'payouts-not-started');
 
   const titlesByStatus = {

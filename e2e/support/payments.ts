@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { Job, Payment } from '../../src/services/api/models';
+import type { Job, Payment, SyncResponse } from '../../src/services/api/models';
+import { API_URL } from './environment';
 import type { Owner } from './owner';
 import type { Phone } from './phone';
 import { toInstant } from './sampleData';
@@ -48,6 +49,28 @@ export const getLatestPayment = async (owner: Owner): Promise<Payment> => {
   }
   return items[0];
 };
+
+/** Pays a job of 180.00 with 50.00 in cash and then 180.00 by card. */
+export const createOverpayment = async (owner: Owner) => {
+  const jobId = (await createCompletedJob(owner)).job.id;
+  await createPayment(owner, { jobId, amountCents: 5000, method: 'cash' });
+  await confirmPayment(owner, await createPayment(owner, { jobId }));
+};
+
+/** Makes each sync describe receipts as the server does during an outage of the SMS gateway. */
+export const reportReceiptsAsDelayed = (page: Page) =>
+  page.route(`${API_URL}/sync*`, async route => {
+    const response = await route.fetch();
+    const json: SyncResponse = await response.json();
+    for (const payment of json.payments) {
+      payment.receipt &&= {
+        ...payment.receipt,
+        status: 'queued',
+        isDelayed: true,
+      };
+    }
+    await route.fulfill({ response, json });
+  });
 
 /** Opens Charge from Home, through the job of `clientName`. */
 export const openCharge = async (phone: Phone, clientName = 'Priya Nair') => {

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { calculateTax, calculateTip, parseDecimal } from './money';
+import {
+  calculateTax,
+  calculateTip,
+  parseDecimal,
+  parseTaxRate,
+} from './money';
 import { createMoneyFormatter } from './moneyFormatter';
 
 test.each([
@@ -92,4 +97,16 @@ test.each([
   ['included', 990],
 ])('8.25%% tax %s on 129.95 is %i cents', (mode, expectedCents) => {
   expect(calculateTax(12995, 8.25, mode)).toBe(expectedCents);
+});
+
+test.each([
+  ['8.25', 8.25],
+  ['8,875', 8.875],
+  [' 22 % ', 22],
+  ['', 0],
+  ['101', null],
+  ['-5', null],
+  ['8.12345', null],
+])('the tax rate %p is read as %p', (text, expectedPercent) => {
+  expect(parseTaxRate(text)).toBe(expectedPercent);
 });

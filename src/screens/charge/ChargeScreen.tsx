@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import {
   AppText,
@@ -29,6 +29,9 @@ import { useChargeForm } from './useChargeForm';
 
 type Method = Payment['method'];
 
+/** On a narrower screen, a half-width button has no room for an icon beside its label. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
 const ChargeEditor = ({
   job,
   navigation,
@@ -37,6 +40,7 @@ const ChargeEditor = ({
   const { t } = useTranslation();
   const { capabilities, payoutsEnabled } = useBusiness();
   const isOnline = useIsOnline();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const getErrorMessage = useChargeErrorMessage();
   const charge = useChargeForm(job, route.params?.clientId);
   const { form, quote, tipCents } = charge;
@@ -92,13 +96,13 @@ const ChargeEditor = ({
           <Columns>
             <Button
               variant="secondary"
-              icon="message-text-outline"
+              icon={hasIcons ? 'message-text-outline' : undefined}
               label={t('charge.textLink')}
               {...getCardButtonProps('link')}
             />
             <Button
               variant="secondary"
-              icon="cash"
+              icon={hasIcons ? 'cash' : undefined}
               label={t('charge.paidInCash')}
               isDisabled={!isOnline || creation.isPending}
               onPress={form.handleSubmit(openSheet)}

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import { MAX_AMOUNT_CENTS } from '../../config/limits';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useBusiness, useClient } from '../../hooks/useRecords';
@@ -49,8 +50,9 @@ export const useChargeForm = (job?: Job, clientId?: string) => {
     method: Payment['method'],
   ): Schemas['PaymentCreate'] => ({
     ...(job ? { jobId: job.id } : { clientId: client?.id, description }),
-    amountCents: quote.amountCents,
-    tipCents,
+    // Capped amounts are still far out of range, and their refusal then names the limits.
+    amountCents: Math.min(quote.amountCents, MAX_AMOUNT_CENTS),
+    tipCents: Math.min(tipCents, MAX_AMOUNT_CENTS),
     method,
   });
 

@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useToday } from '../../hooks/useNow';
-import { useBusiness, usePayments } from '../../hooks/useRecords';
+import { usePayments } from '../../hooks/useRecords';
 import type { Payment } from '../../services/api/models';
 import type { DateRange } from './earningsPeriod';
 import { PaymentRow } from './PaymentRow';
@@ -28,6 +28,24 @@ const PaymentCard = ({ payments }: { payments: Payment[] }) => {
   );
 };
 
+export const NoPayments = ({ scope }: { scope: 'first' | 'period' }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <EmptyState
+      icon="wallet-outline"
+      tone="success"
+      title={t(`earnings.empty.${scope}.title`)}
+      message={t(`earnings.empty.${scope}.message`)}
+      action={{
+        icon: 'qrcode',
+        label: t('earnings.empty.action'),
+        onPress: () => navigate('Charge'),
+      }}
+    />
+  );
+};
+
 export const PendingCharges = () => {
   const charges = usePayments().filter(({ status }) => status === 'pending');
   return charges.length > 0 ? <PaymentCard payments={charges} /> : null;
@@ -35,10 +53,7 @@ export const PendingCharges = () => {
 
 export const PaymentList = ({ range }: { range: DateRange }) => {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const getErrorMessage = useErrorMessage();
-  // The first payment locks the currency.
-  const hasHistory = useBusiness().isCurrencyLocked;
   const { items, firstPageError, refetch, ...paging } = usePaidPayments(range);
 
   if (!items) {
@@ -49,20 +64,7 @@ export const PaymentList = ({ range }: { range: DateRange }) => {
     );
   }
   if (items.length === 0) {
-    const scope = hasHistory ? 'period' : 'first';
-    return (
-      <EmptyState
-        icon="wallet-outline"
-        tone="success"
-        title={t(`earnings.empty.${scope}.title`)}
-        message={t(`earnings.empty.${scope}.message`)}
-        action={{
-          icon: 'qrcode',
-          label: t('earnings.empty.action'),
-          onPress: () => navigate('Charge'),
-        }}
-      />
-    );
+    return <NoPayments scope="period" />;
   }
   return (
     <>

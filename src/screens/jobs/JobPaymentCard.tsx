@@ -8,32 +8,18 @@ import { usePayments } from '../../hooks/useRecords';
 import type { Job, Payment } from '../../services/api/models';
 import { spacing } from '../../theme';
 import { getBalanceCents, isChargeable } from '../../utils/jobs';
+import { listJobItems } from '../../utils/lineItems';
+import { TAX_RATE_DECIMALS } from '../../utils/money';
 
 const useLineItems = (job: Job) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const addOnCents = job.addOns.reduce((sum, item) => sum + item.priceCents, 0);
-  const serviceItem = {
-    name: job.serviceName,
-    priceCents: job.priceCents - addOnCents,
-  };
-  // A price edited to less than its add-ons cannot be split among them.
-  const items =
-    serviceItem.priceCents >= 0
-      ? [serviceItem, ...job.addOns]
-      : [
-          {
-            name: [serviceItem, ...job.addOns]
-              .map(({ name }) => name)
-              .join(' + '),
-            priceCents: job.priceCents,
-          },
-        ];
+  const items = listJobItems(job);
   const taxItem = {
     name: t(`jobDetail.tax.${job.taxMode}`, {
-      rate: formatNumber(job.taxRatePercent, 4),
+      rate: formatNumber(job.taxRatePercent, TAX_RATE_DECIMALS),
     }),
-    priceCents: job.taxCents,
+    amountCents: job.taxCents,
   };
   return job.taxCents > 0 ? [...items, taxItem] : items;
 };
@@ -87,7 +73,7 @@ export const JobPaymentCard = ({ job }: { job: Job }) => {
       />
       {(job.addOns.length > 0 || job.taxCents > 0) && (
         <View style={styles.lineItems}>
-          {lineItems.map(({ name, priceCents }, index) => (
+          {lineItems.map(({ name, amountCents }, index) => (
             <View key={index} style={styles.lineItem}>
               <AppText
                 variant="detail"
@@ -97,7 +83,7 @@ export const JobPaymentCard = ({ job }: { job: Job }) => {
                 {name}
               </AppText>
               <AppText variant="detail" isTabular>
-                {formatMoney(priceCents)}
+                {formatMoney(amountCents)}
               </AppText>
             </View>
           ))}

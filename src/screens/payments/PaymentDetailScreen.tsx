@@ -103,14 +103,12 @@ const PaymentDetail = ({
           {isRefundable && (
             <Button
               variant="secondary"
-              icon="cash-refund"
               label={t('payments.refund.action')}
               isDisabled={!isOnline}
               onPress={openRefund}
             />
           )}
           <Button
-            icon="share-variant-outline"
             label={t('payments.shareReceipt')}
             onPress={() => sharePayment(payment)}
           />

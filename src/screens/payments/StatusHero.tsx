@@ -30,7 +30,9 @@ export const StatusHero = ({
   message,
 }: StatusHeroProps) => {
   const { colors } = useThemeTokens();
-  const backgroundColor = colors[tones[tone].foreground];
+  // The foreground of the travel tone is darkened for text, and looks brown as a fill.
+  const isTravel = tone === 'travel';
+  const backgroundColor = colors[isTravel ? 'travel' : tones[tone].foreground];
   const scale = useSharedValue(0.5);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
@@ -47,7 +49,11 @@ export const StatusHero = ({
           <Animated.View
             style={[styles.circle, { backgroundColor }, scaleStyle]}
           >
-            <Icon name={icon} size={40} color="surface" />
+            <Icon
+              name={icon}
+              size={40}
+              color={isTravel ? 'onBrandAccent' : 'surface'}
+            />
           </Animated.View>
         </TintedCircle>
       </View>

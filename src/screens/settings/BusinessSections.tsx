@@ -16,9 +16,8 @@ import {
   useBusiness,
   useServices,
 } from '../../hooks/useRecords';
+import { TAX_RATE_DECIMALS } from '../../utils/money';
 import { summarizeWeekdays } from './summarizeWeekdays';
-
-const TAX_RATE_DECIMALS = 4;
 
 /** On the free plan, the row has a Pro badge and opens the upgrade prompt. */
 const ProFeatureRow = ({

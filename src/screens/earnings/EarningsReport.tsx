@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Columns,
+  ErrorState,
+  LinkButton,
+  SectionHeader,
+  SegmentedControl,
+  StatTile,
+} from '../../components';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useNow';
+import { PayoutList } from '../payouts/PayoutList';
+import {
+  getPeriod,
+  PERIOD_UNITS,
+  sumDays,
+  type DateRange,
+  type PeriodUnit,
+} from './earningsPeriod';
+import { PaymentList, PendingCharges } from './PaymentList';
+import { PeriodCard } from './PeriodCard';
+import { UnpaidTile } from './UnpaidTile';
+import { useDayTotals } from './useEarnings';
+import { useRangeLabel } from './useRangeLabel';
+
+const LISTS = ['payments', 'payouts'] as const;
+
+export const EarningsReport = () => {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const getErrorMessage = useErrorMessage();
+  const getRangeLabel = useRangeLabel();
+  const today = useToday();
+  const [unit, setUnit] = useState<PeriodUnit>('week');
+  const [offset, setOffset] = useState(0);
+  const [selectedRange, setSelectedRange] = useState<DateRange | null>(null);
+  const [list, setList] = useState<(typeof LISTS)[number]>('payments');
+
+  const period = getPeriod(unit, offset, today);
+  const previousPeriod = getPeriod(unit, offset - 1, today);
+  const { days, error, refetch } = useDayTotals({
+    from: previousPeriod.from,
+    to: period.to,
+  });
+
+  const showPeriod = (newUnit: PeriodUnit, newOffset: number) => {
+    setUnit(newUnit);
+    setOffset(newOffset);
+    setSelectedRange(null);
+  };
+
+  return (
+    <>
+      <SegmentedControl
+        options={PERIOD_UNITS.map(value => ({
+          value,
+          label: t(`earnings.unit.${value}`),
+        }))}
+        value={unit}
+        onChange={newUnit => showPeriod(newUnit, 0)}
+      />
+      {!days && error ? (
+        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      ) : (
+        <PeriodCard
+          unit={unit}
+          period={period}
+          previousPeriod={previousPeriod}
+          days={days}
+          selectedRange={selectedRange}
+          onSelect={setSelectedRange}
+          onStep={step => showPeriod(unit, offset + step)}
+        />
+      )}
+      <Columns>
+        <StatTile
+          label={t('earnings.tips')}
+          value={days ? formatMoney(sumDays(days, period).tipCents) : '–'}
+        />
+        <UnpaidTile />
+      </Columns>
+      <SegmentedControl
+        variant="underlined"
+        options={LISTS.map(value => ({ value, label: t(`earnings.${value}`) }))}
+        value={list}
+        onChange={setList}
+      />
+      {list === 'payouts' ? (
+        <PayoutList />
+      ) : (
+        <>
+          {selectedRange && (
+            <SectionHeader
+              title={getRangeLabel(selectedRange)}
+              trailing={
+                <LinkButton
+                  label={t('earnings.showAll')}
+                  onPress={() => setSelectedRange(null)}
+                />
+              }
+            />
+          )}
+          {!selectedRange && offset === 0 && <PendingCharges />}
+          <PaymentList range={selectedRange ?? period} />
+        </>
+      )}
+    </>
+  );
+};
