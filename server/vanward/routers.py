@@ -21,6 +21,7 @@ import vanward.web.logo_thumbnails
 
 ROUTERS = [
     vanward.auth.router.code_router,
+    vanward.auth.router.deletion_router,
     vanward.auth.router.router,
     vanward.billing.router.router,
     vanward.booking.pages.router,

@@ -1,7 +1,10 @@
 from sqlalchemy import func, select
 
+from dev.fake_provider import get_fake_provider
 from tests.support.owner import create_owner, read_json, sign_in
+from tests.support.payments import create_payment, enable_payouts, read_refusal
 from vanward.database import Base
+from vanward.payments.provider import ChargeState
 
 
 def count_rows_by_table(context, business_id):
@@ -68,3 +71,24 @@ def test_booking_page_of_a_deleted_account_is_not_found(api, owner):
     owner.delete("/account")
 
     assert api.get(f"/b/{slug}").status_code == 404
+
+
+def test_deleting_the_account_cancels_its_pending_and_voided_charges(owner, context):
+    enable_payouts(owner)
+    job = owner.create_job()
+    charges = [create_payment(owner, job, amountCents=cents) for cents in (18000, 16000)]
+
+    owner.delete("/account")
+
+    provider = get_fake_provider(context)
+    states = [provider.get_status(charge["providerRef"]).state for charge in charges]
+    assert states == [ChargeState.CANCELED, ChargeState.CANCELED]
+
+
+def test_a_charge_that_cannot_be_canceled_keeps_the_account(owner, context):
+    enable_payouts(owner)
+    create_payment(owner)
+    get_fake_provider(context).is_available = False
+
+    assert read_refusal(owner.delete("/account")) == (503, "provider_unavailable")
+    assert owner.get("/session").is_success

@@ -16,9 +16,10 @@ from vanward.auth.sessions import authenticate_session, create_session_token
 from vanward.rate_limits.counters import RateLimit, enforce_rate_limit
 from vanward.rate_limits.dependencies import Caller
 from vanward.web.dependencies import Context, DatabaseSession
-from vanward.web.routing import MessagingRoute, create_router
+from vanward.web.routing import MessagingRoute, ProviderRoute, create_router
 
 code_router = create_router("auth", MessagingRoute)
+deletion_router = create_router("auth", ProviderRoute)
 router = create_router("auth")
 
 
@@ -59,7 +60,7 @@ def revoke_session(_: CurrentBusiness, session_id: SessionId, session: DatabaseS
     session.execute(delete(UserSession).where(UserSession.id == session_id))
 
 
-@router.delete("/account", status_code=204)
+@deletion_router.delete("/account", status_code=204)
 def delete_own_account(session_id: SessionId, session: DatabaseSession, context: Context) -> None:
     # CurrentBusiness would store an idempotency record, which must belong to a business.
-    delete_account(session, authenticate_session(session, context, session_id))
+    delete_account(session, context, authenticate_session(session, context, session_id))

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from vanward.businesses.locking import lock_business
 from vanward.businesses.models import Business
+from vanward.businesses.tenancy import select_owned
 from vanward.context import AppContext
 from vanward.payments.job_balance import close_charge, recalculate_payment_job
 from vanward.payments.models import Payment, PaymentStatus
@@ -113,3 +114,16 @@ def expire_charges(context: AppContext) -> None:
                 close_charge(payment, PaymentStatus.EXPIRED)
                 recalculate_payment_job(session, payment)
             session.commit()
+
+
+def cancel_open_charges(session: Session, context: AppContext, business: Business) -> None:
+    """Cancel at the provider every unpaid charge that is still polled, voided ones included."""
+    provider = context.gateways.payments
+    if provider is None:
+        return
+    query = select_owned(Payment, business).where(
+        Payment.paid_at.is_(None), Payment.next_poll_at.is_not(None)
+    )
+    for payment in session.scalars(query).all():
+        if payment.provider_ref:
+            provider.cancel_charge(payment.provider_ref)
