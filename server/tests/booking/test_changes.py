@@ -99,3 +99,11 @@ def test_the_calendar_file_follows_a_move(visitor, booking):
 
     assert (event.uid, event.start) == (original_event.uid, parse_local_time("14:00", THURSDAY))
     assert event.sequence > original_event.sequence
+
+
+def test_the_link_is_revoked_when_the_job_gets_another_client(owner, visitor, booking):
+    other_client = owner.create_client(name="Ken Ito", phoneE164="+12125550199")
+
+    owner.update_job(booking, clientId=other_client["id"])
+
+    assert visitor.get(get_manage_path(booking)).status_code == 404

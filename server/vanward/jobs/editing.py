@@ -6,6 +6,7 @@ from vanward.businesses.locking import lock_business
 from vanward.businesses.models import Business
 from vanward.businesses.tenancy import select_owned
 from vanward.context import AppContext
+from vanward.database import generate_url_token
 from vanward.errors import ConflictError, ErrorCode
 from vanward.jobs.models import Job, JobStatus
 from vanward.jobs.patching import Changes, list_jobs_in_scope, resolve_patch
@@ -71,6 +72,9 @@ def apply_edits(
         previous_terms = get_charge_terms(job)
         for name, value in changes.items():
             setattr(job, name, value)
+        if "client_id" in changes:
+            # The previous client's link must not show or change another client's job.
+            job.manage_token = generate_url_token()
         if get_charge_terms(job) != previous_terms:
             void_job_charge(session, job)
     if schedule_change:
