@@ -1,5 +1,6 @@
 import pytest
 from icalendar import Calendar
+from sqlalchemy import select
 
 from tests.support.booking import (
     CLIENT_PHONE,
@@ -8,8 +9,9 @@ from tests.support.booking import (
     get_manage_path,
     set_availability,
 )
-from tests.support.owner import deliver_messages, read_json
+from tests.support.owner import build_address, deliver_messages, read_json
 from tests.support.stand_ins import format_instant, parse_local_time
+from vanward.businesses.models import Business
 
 
 @pytest.fixture
@@ -107,3 +109,34 @@ def test_the_link_is_revoked_when_the_job_gets_another_client(owner, visitor, bo
     owner.update_job(booking, clientId=other_client["id"])
 
     assert visitor.get(get_manage_path(booking)).status_code == 404
+
+
+def test_a_refused_move_names_no_other_client(owner, visitor, booking):
+    owner.update_job(booking, end=format_instant("11:00:30", THURSDAY))
+    owner.create_job("15:00", THURSDAY)
+
+    refusal = request_move(visitor, booking, "14:00").json()
+
+    assert (refusal["code"], refusal["params"]) == ("slot_unavailable", {})
+
+
+@pytest.mark.parametrize("action", ["move", "cancel"])
+def test_a_change_routes_nothing_under_the_business_lock(
+    monkeypatch, context, route_planner, owner, visitor, booking, action
+):
+    owner.create_job("12:00", THURSDAY, address=build_address(2))
+    unlocked_businesses = select(Business.id).with_for_update(skip_locked=True, key_share=True)
+    find_legs = route_planner.find_legs
+    lock_states = []
+
+    def record_lock_state(pairs):
+        with context.session_factory() as session:
+            lock_states.append(owner.business_id not in session.scalars(unlocked_businesses).all())
+        return find_legs(pairs)
+
+    monkeypatch.setattr(route_planner, "find_legs", record_lock_state)
+    body = {"start": format_instant("15:00", THURSDAY)}
+
+    read_json(visitor.post(f"{get_booking_path(booking)}/{action}", json=body))
+
+    assert set(lock_states) == {False}

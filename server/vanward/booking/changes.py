@@ -11,14 +11,15 @@ from vanward.businesses.locking import lock_business
 from vanward.businesses.models import Business
 from vanward.context import AppContext
 from vanward.errors import ConflictError, ErrorCode, NotFoundError
-from vanward.jobs.editing import update_job
+from vanward.jobs.editing import apply_edits, plan_edits
 from vanward.jobs.models import Job, JobSource, JobStatus
+from vanward.jobs.patching import resolve_move
 from vanward.jobs.schedule_change import create_travel_times
-from vanward.jobs.schemas import JobPatch
 from vanward.messaging.job_messages import JobEvent
 from vanward.rate_limits.counters import RateLimit, enforce_rate_limit
-from vanward.scheduling.rules import MINUTE
+from vanward.scheduling.rules import MINUTE, round_up_to_minutes
 from vanward.scheduling.slots import SlotRequest
+from vanward.scheduling.travel_times import TravelTimes
 
 
 def get_booking(session: Session, token: str) -> tuple[Business, Job]:
@@ -57,34 +58,42 @@ def require_changeable(business: Business, job: Job, now: datetime) -> None:
 
 
 def create_move_search(
-    session: Session, context: AppContext, business: Business, job: Job
+    session: Session, business: Business, job: Job, travel: TravelTimes, now: datetime
 ) -> SlotSearch:
-    require_changeable(business, job, context.clock())
-    request = SlotRequest((job.end - job.start) // MINUTE, job.buffer_min, job.address.point)
-    travel = create_travel_times(context, business)
-    return SlotSearch(session, business, request, travel, context.clock(), moved_job_id=job.id)
+    require_changeable(business, job, now)
+    duration_min = round_up_to_minutes((job.end - job.start).total_seconds())
+    request = SlotRequest(duration_min, job.buffer_min, job.address.point)
+    return SlotSearch(session, business, request, travel, now, moved_job_id=job.id)
 
 
 def move_booking(session: Session, context: AppContext, token: str, start: datetime) -> Job:
     business, job = get_booking(session, token)
     if job.start == start and job.status is JobStatus.SCHEDULED:
         return job
-    # The first check routes outside the lock, and the router caches its legs.
-    create_move_search(session, context, business, job).require_slot(start)
+    now = context.clock()
+    travel = create_travel_times(context, business)
+    # These load every leg into `travel`, so that nothing is routed under the lock.
+    create_move_search(session, business, job, travel, now).require_slot(start)
+    plan_edits(session, business, travel, {job: resolve_move(job, start)})
 
     job = lock_booking(session, business, token)
     if job.start != start:
-        create_move_search(session, context, business, job).require_slot(start)
+        create_move_search(session, business, job, travel, now).require_slot(start)
         enforce_rate_limit(session, context, RateLimit.CHANGES_PER_BOOKING, token)
-        update_job(session, context, business, job.id, JobPatch(start=start))
+        # The slot was checked above, and a `job_conflict` refusal would name another client.
+        apply_edits(session, business, travel, {job: resolve_move(job, start)}, allow_conflict=True)
         announce_booking_event(session, context, business, job, JobEvent.MOVED)
     return job
 
 
 def cancel_booking(session: Session, context: AppContext, token: str) -> None:
-    business, _ = get_booking(session, token)
+    business, job = get_booking(session, token)
+    changes = {"status": JobStatus.CANCELED}
+    travel = create_travel_times(context, business)
+    plan_edits(session, business, travel, {job: changes})
+
     job = lock_booking(session, business, token)
     if job.status is not JobStatus.CANCELED:
         require_changeable(business, job, context.clock())
-        update_job(session, context, business, job.id, JobPatch(status=JobStatus.CANCELED))
+        apply_edits(session, business, travel, {job: changes}, allow_conflict=True)
         announce_booking_event(session, context, business, job, JobEvent.CANCELED)

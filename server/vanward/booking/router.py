@@ -132,7 +132,9 @@ def create_booking(
 def list_booking_slots(
     token: Id, date_range: DateRangeQuery, session: DatabaseSession, context: Context
 ) -> PublicSlotList:
-    search = changes.create_move_search(session, context, *changes.get_booking(session, token))
+    business, job = changes.get_booking(session, token)
+    travel = create_travel_times(context, business)
+    search = changes.create_move_search(session, business, job, travel, context.clock())
     return search.list_public_slots(date_range.first_day, date_range.last_day)
 
 

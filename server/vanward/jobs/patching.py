@@ -64,6 +64,10 @@ def resolve_patch(
     return changes_by_job
 
 
+def resolve_move(job: Job, start: datetime) -> Changes:
+    return {"start": start, "end": start + (job.end - job.start)}
+
+
 def resolve_client(session: Session, business: Business, job: Job, patch: JobPatch) -> Changes:
     if patch.client_id in (None, job.client_id):
         return {}

@@ -11,7 +11,7 @@ from vanward.context import AppContext
 from vanward.errors import ConflictError, ErrorCode
 from vanward.jobs.editing import apply_edits, plan_edits
 from vanward.jobs.models import Job, JobStatus
-from vanward.jobs.patching import Changes
+from vanward.jobs.patching import Changes, resolve_move
 from vanward.jobs.schedule_change import ScheduleChange, build_stop, create_travel_times
 from vanward.jobs.schedule_queries import list_jobs, load_schedule
 from vanward.messaging.client_notifications import notify_job_moved
@@ -81,7 +81,7 @@ def resolve_moves(
             raise ConflictError(
                 ErrorCode.SCHEDULE_CHANGED, f"Job id={job.id} changed after the proposal"
             )
-        changes_by_job[job] = {"start": move.start, "end": move.start + (job.end - job.start)}
+        changes_by_job[job] = resolve_move(job, move.start)
     return changes_by_job
 
 
