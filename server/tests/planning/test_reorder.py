@@ -3,7 +3,7 @@ from itertools import combinations
 import pytest
 
 from tests.support.owner import build_address, deliver_messages
-from tests.support.stand_ins import MONDAY, format_instant
+from tests.support.stand_ins import MONDAY, format_instant, parse_local_time
 
 
 @pytest.fixture
@@ -68,3 +68,13 @@ def test_each_moved_client_can_be_told(app, owner, jobs):
 
 def test_empty_day_has_no_proposal(owner):
     assert get_proposal(owner) == {"savedMin": 0, "jobIds": [], "moves": []}
+
+
+def test_proposal_whose_time_has_passed_is_refused(owner, jobs, clock):
+    job = jobs[2]
+    move = {"jobId": job["id"], "previousStart": job["start"], "start": format_instant("07:00")}
+    clock.set_time(parse_local_time("07:30"))
+
+    response = owner.post("/schedule/reorder", json={"moves": [move]})
+
+    assert response.json()["code"] == "schedule_changed"

@@ -77,9 +77,9 @@ def resolve_moves(
     changes_by_job: dict[Job, Changes] = {}
     for move in moves:
         job = get_owned(session, Job, business, move.job_id)
-        if job.start != move.previous_start or not is_movable(job, now):
+        if job.start != move.previous_start or not is_movable(job, now) or move.start <= now:
             raise ConflictError(
-                ErrorCode.SCHEDULE_CHANGED, f"Job id={job.id} changed after the proposal"
+                ErrorCode.SCHEDULE_CHANGED, f"the proposed move of Job id={job.id} is outdated"
             )
         changes_by_job[job] = resolve_move(job, move.start)
     return changes_by_job
