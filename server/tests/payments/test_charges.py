@@ -196,3 +196,26 @@ def test_a_charge_is_not_created_again_once_its_job_is_paid(owner, job):
     create_payment(owner, job, method="cash")
 
     assert read_refusal(post_action(owner, voided, "renew")) == (409, "job_already_paid")
+
+
+def test_a_charge_created_again_after_a_part_payment_asks_for_the_balance(owner, job):
+    voided = create_payment(owner, job)
+    create_payment(owner, job, method="cash", amountCents=10000)
+
+    assert read_json(post_action(owner, voided, "renew"))["amountCents"] == 8000
+
+
+def test_a_charge_above_the_price_is_created_again_unchanged(clock, owner, job):
+    expired = create_payment(owner, job, amountCents=20000)
+    clock.advance(hours=24)
+
+    assert read_json(post_action(owner, expired, "renew"))["amountCents"] == 20000
+
+
+def test_a_pending_charge_is_not_reused_while_payouts_are_not_enabled(owner, job):
+    create_payment(owner, job)
+    owner.put("/dev/payouts", json={"status": "failed"})
+
+    response = owner.post("/payments", json=build_charge(job, method="link"))
+
+    assert read_refusal(response) == (409, "payouts_not_enabled")

@@ -115,6 +115,10 @@ class Job(SyncedRow):
     def total_cents(self) -> int:
         return calculate_total(self.price_cents, self.tax_rate_percent, self.tax_mode)
 
+    @property
+    def balance_cents(self) -> int:
+        return self.total_cents - self.paid_cents
+
 
 class TimeBlock(SyncedRow):
     """Time that is unavailable for jobs. It has no address and is not a stop."""

@@ -7,11 +7,12 @@ from vanward.businesses.models import Business
 from vanward.businesses.tenancy import get_owned
 from vanward.context import AppContext
 from vanward.errors import ConflictError, ErrorCode, UnavailableError
-from vanward.jobs.models import PaymentState
+from vanward.jobs.models import Job, PaymentState
 from vanward.payments.creation import build_payment, get_chargeable_job, insert_payment
 from vanward.payments.job_balance import (
     close_charge,
     find_pending_charge,
+    list_job_payments,
     recalculate_payment_job,
 )
 from vanward.payments.messages import queue_link
@@ -25,12 +26,15 @@ def create_charge(
     session: Session, context: AppContext, business: Business, body: PaymentCreate
 ) -> Payment:
     """Return a pending charge: the job's current one if its amounts match, else a new one."""
+    context.gateways.require_payments()
+    require_payout_account(business)
     payment = find_matching_charge(session, context, business, body)
     payment = payment or open_charge(session, context, business, body)
-    is_pending = payment.status is PaymentStatus.PENDING
-    if body.method is PaymentMethod.LINK and is_pending:
+    if body.method is PaymentMethod.LINK:
         lock_business(session, business.id)
-        queue_link(session, context, business, payment)
+        # A reused charge may have been paid before the lock was taken.
+        if payment.status is PaymentStatus.PENDING:
+            queue_link(session, context, business, payment)
     return payment
 
 
@@ -70,15 +74,19 @@ def open_charge(
     return payment
 
 
+def require_payout_account(business: Business) -> str:
+    if not business.payouts_enabled or business.payout_account_id is None:
+        raise ConflictError(ErrorCode.PAYOUTS_NOT_ENABLED, "a card charge needs payoutsEnabled")
+    return business.payout_account_id
+
+
 def build_charge_request(
     context: AppContext, business: Business, payment: Payment, key_prefix: str, total_cents: int
 ) -> ChargeRequest:
-    if not business.payouts_enabled or business.payout_account_id is None:
-        raise ConflictError(ErrorCode.PAYOUTS_NOT_ENABLED, "a card charge needs payoutsEnabled")
     return ChargeRequest(
         # With the total in the key, a retry with an edited amount cannot get the old charge.
         idempotency_key=f"{key_prefix}:{total_cents}:{payment.currency}",
-        account_id=business.payout_account_id,
+        account_id=require_payout_account(business),
         total_cents=total_cents,
         currency=payment.currency,
         description=business.name,
@@ -103,11 +111,20 @@ def renew_charge(
         job_id=payment.job_id,
         client_id=payment.client_id,
         description="" if job else payment.line_items[0].name,
-        amount_cents=payment.amount_cents,
+        amount_cents=get_renewal_cents(session, payment, job) if job else payment.amount_cents,
         tip_cents=payment.owner_tip_cents,
         method=payment.method,
     )
     return create_charge(session, context, business, body)
+
+
+def get_renewal_cents(session: Session, charge: Payment, job: Job) -> int:
+    """Return the amount of `charge`, limited to the balance if `job` got a payment since."""
+    has_later_payment = any(
+        payment.paid_at and payment.paid_at >= charge.created_at
+        for payment in list_job_payments(session, job)
+    )
+    return min(charge.amount_cents, job.balance_cents) if has_later_payment else charge.amount_cents
 
 
 def send_link(

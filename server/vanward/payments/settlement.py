@@ -77,7 +77,7 @@ def confirm_payment(
     if job := get_payment_job(session, payment):
         recalculate_job_balance(session, job)
         replacement = find_pending_charge(session, job)
-        if replacement and replacement.amount_cents > job.total_cents - job.paid_cents:
+        if replacement and replacement.amount_cents > job.balance_cents:
             void_job_charge(session, job)
     queue_receipt(session, context, business, payment)
     # The owner watches the QR screen, and needs no notification of what it shows.
