@@ -127,3 +127,11 @@ def test_another_business_cannot_read_a_client(app, owner):
     client = owner.create_client()
 
     assert create_owner(app).get(f"/clients/{client['id']}").json()["code"] == "client_not_found"
+
+
+def test_deleting_a_client_erases_the_contact_details_of_their_bookings(owner, visitor):
+    job = owner.get_job(visitor.book())
+
+    read_json(owner.delete(f"/clients/{job['clientId']}?confirm=true"))
+
+    assert owner.get_job(job)["contact"] is None

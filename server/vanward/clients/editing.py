@@ -80,6 +80,7 @@ def delete_client(session: Session, business: Business, client_id: str, is_confi
 
     for job in jobs:
         job.client_id = None
+        job.contact = None
     payment_query = select_owned(Payment, business).where(Payment.client_id == client.id)
     for payment in session.scalars(payment_query):
         payment.client_id = None
