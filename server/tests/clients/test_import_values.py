@@ -85,3 +85,8 @@ def test_the_jobber_rows_of_one_client_become_one_client(owner):
     [row] = preview_rows(owner, content)
 
     assert (row["address"]["text"], row["notes"]) == ("40 Alder Road", "Address: 8 Lake Drive")
+
+
+@pytest.mark.parametrize("name", ["Lisa", "Lisa Li"])
+def test_a_last_name_is_added_unless_the_name_has_it_as_a_word(owner, name):
+    assert preview_rows(owner, f"Name,Surname\n{name},Li\n")[0]["name"] == "Lisa Li"

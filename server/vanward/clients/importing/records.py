@@ -112,7 +112,10 @@ def read_name(table: Table, cells: CellsByField) -> str:
     first_name = get_first_value(cells, Field.FIRST_NAME)
     last_name = " ".join(value for _, value in sorted(cells[Field.LAST_NAME], key=get_cell_index))
     # Beside a last name only, as in "Nombre, Apellido", the name column holds the first name.
-    if not first_name and table.source is ImportSource.SPREADSHEET and last_name not in name:
+    is_last_name_missing = last_name and not re.search(
+        rf"(?<!\w){re.escape(last_name)}(?!\w)", name
+    )
+    if not first_name and table.source is ImportSource.SPREADSHEET and is_last_name_missing:
         return f"{name} {last_name}"
     return name or f"{first_name} {last_name}".strip() or get_first_value(cells, Field.COMPANY)
 
