@@ -22,6 +22,7 @@ from vanward.scheduling.travel_times import TravelTimes
 
 WARNING_LEAD = timedelta(minutes=60)
 WARNING_THRESHOLD_MIN = 5
+LEAVE_EARLIER_KEY_PREFIX = "leave-earlier:"
 
 
 def list_upcoming_days(session: Session, business: Business, now: datetime) -> set[date]:
@@ -92,5 +93,5 @@ def warn_to_leave_earlier(
         subject=formatter.translate("jobs.leaveEarlierTitle", **params),
         body=formatter.translate("jobs.leaveEarlierBody", **params),
     )
-    key = f"leave-earlier:{job.id}:{job.leave_by.isoformat()}"
+    key = f"{LEAVE_EARLIER_KEY_PREFIX}{job.id}:{job.leave_by.isoformat()}"
     notify_owner(session, context, business, key, content)

@@ -10,7 +10,7 @@ from vanward.errors import RateLimitedError
 from vanward.messaging.consent import has_opted_out
 from vanward.messaging.gateways import PermanentDeliveryError
 from vanward.messaging.models import Channel, OutboxMessage
-from vanward.messaging.reminders import is_obsolete_reminder
+from vanward.messaging.obsolescence import is_obsolete
 from vanward.rate_limits.counters import RateLimit, enforce_rate_limit
 
 
@@ -23,8 +23,8 @@ def is_to_owner(session: Session, message: OutboxMessage) -> bool:
 def require_deliverable(context: AppContext, message: OutboxMessage) -> None:
     """Raise PermanentDeliveryError if `message` must not be sent."""
     with context.session_factory.begin() as session:
-        if is_obsolete_reminder(session, message, context.clock()):
-            raise PermanentDeliveryError("the reminder's job has changed")
+        if is_obsolete(session, message, context.clock()):
+            raise PermanentDeliveryError("the message is obsolete")
         if message.channel is not Channel.SMS:
             return
         if has_opted_out(session, message.recipient):

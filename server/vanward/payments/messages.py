@@ -1,5 +1,7 @@
 """Queues a payment's link and receipt, and records on the payment how their delivery went."""
 
+from datetime import datetime
+
 from sqlalchemy.orm import Session
 
 from vanward.businesses.locking import lock_business
@@ -20,7 +22,7 @@ from vanward.payments.message_content import (
     build_owner_content,
     build_receipt_content,
 )
-from vanward.payments.models import Delivery, Payment, PaymentMethod
+from vanward.payments.models import Delivery, Payment, PaymentMethod, PaymentStatus
 from vanward.payments.schemas import ReceiptResend
 
 # The id of a tracked outbox message is "payment:<payment id>:<unique suffix>".
@@ -109,6 +111,19 @@ def notify_owner_of_payment(
     notify_owner(session, context, business, f"paid:{payment.id}", content)
 
 
+def get_message_payment(session: Session, message: OutboxMessage) -> Payment:
+    return session.get_one(Payment, (message.business_id, message.id.split(":")[1]))
+
+
+def is_obsolete_link(session: Session, message: OutboxMessage, now: datetime) -> bool:
+    """Tell whether `message` carries the link of a charge that can no longer be paid."""
+    if not message.id.startswith(MESSAGE_ID_PREFIX):
+        return False
+    payment = get_message_payment(session, message)
+    is_link = payment.link_delivery is not None and payment.link_delivery.id == message.id
+    return is_link and payment.get_status(now) is not PaymentStatus.PENDING
+
+
 def record_delivery_outcome(
     session: Session, context: AppContext, message: OutboxMessage, status: MessageStatus
 ) -> None:
@@ -117,7 +132,7 @@ def record_delivery_outcome(
     if not message.id.startswith(MESSAGE_ID_PREFIX) or is_repeated_delay:
         return
     business = lock_business(session, message.business_id)
-    payment = get_owned(session, Payment, business, message.id.split(":")[1])
+    payment = get_message_payment(session, message)
     outcome = {
         "status": status,
         "is_delayed": status is MessageStatus.QUEUED,
