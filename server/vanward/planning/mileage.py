@@ -34,24 +34,28 @@ def list_trips(session: Session, business: Business, first_day: date, last_day: 
         select_owned(Job, business)
         .with_only_columns(
             Job.start,
+            Job.status,
             Job.address["text"].astext.label("address_text"),
             (Job.service_name + ", " + Job.client_name).label("purpose"),
             Job.travel_distance_meters,
             Job.return_distance_meters,
             Job.is_travel_estimated,
         )
-        .where(Job.status == JobStatus.COMPLETED, Job.start >= range_start, Job.start < range_end)
+        .where(Job.status != JobStatus.CANCELED, Job.start >= range_start, Job.start < range_end)
         .order_by(Job.start, Job.id)
     )
     zone = business.zone
     trips = []
     for day, day_rows in groupby(rows, key=lambda row: row.start.astimezone(zone).date()):
-        origin = None
-        for _, address, purpose, distance, return_distance, is_estimated in day_rows:
-            trips.append(Trip(day, origin, address, purpose, distance or 0, is_estimated))
+        origin, return_trip = None, None
+        for _, status, address, purpose, distance, return_distance, is_estimated in day_rows:
+            if status is JobStatus.COMPLETED:
+                trips.append(Trip(day, origin, address, purpose, distance or 0, is_estimated))
+                return_trip = Trip(day, address, None, None, return_distance or 0, is_estimated)
+            # A stored drive starts at the previous stop, whether or not that job was completed.
             origin = address
-            return_trip = Trip(day, origin, None, None, return_distance or 0, is_estimated)
-        trips.append(return_trip)
+        if return_trip:
+            trips.append(return_trip)
     return trips
 
 
