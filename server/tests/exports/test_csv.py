@@ -72,3 +72,12 @@ def test_a_currency_without_decimals_is_exported_whole(app):
     [row] = export_rows(owner, "payments")
 
     assert (row["Amount"], row["Currency"]) == ("8000", "JPY")
+
+
+def test_a_payment_is_exported_with_its_tax_and_receipt_number(owner):
+    owner.update_business(taxRatePercent=10)
+    read_json(owner.post("/payments", json={"amountCents": 11000, "method": "cash"}))
+
+    [row] = export_rows(owner, "payments")
+
+    assert (row["Tax in amount"], row["Receipt number"]) == ("10.00", "1")

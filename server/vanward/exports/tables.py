@@ -80,11 +80,15 @@ def export_payments(session: Session, business: Business) -> CsvResponse:
         "Status": lambda payment: payment.status,
         "Method": lambda payment: payment.method,
         "Amount": lambda payment: convert_to_major_units(payment.amount_cents, payment.currency),
+        "Tax in amount": lambda payment: convert_to_major_units(
+            payment.tax_cents, payment.currency
+        ),
         "Tip": lambda payment: convert_to_major_units(payment.tip_cents, payment.currency),
         "Refunded": lambda payment: convert_to_major_units(
             payment.refunded_cents, payment.currency
         ),
         "Currency": lambda payment: payment.currency,
+        "Receipt number": lambda payment: payment.receipt_number,
         "Payment ID": lambda payment: payment.id,
         "Job ID": lambda payment: payment.job_id,
         "Client ID": lambda payment: payment.client_id,
