@@ -28,7 +28,7 @@ def is_obsolete(session: Session, message: OutboxMessage, now: datetime) -> bool
 
 
 def is_superseded(session: Session, message: OutboxMessage) -> bool:
-    """Tell whether the same recipient has a later message about the time of the same job."""
+    """Tell whether a later message about the time of the same job has been queued."""
     key_parts = message.id.split(":")
     if key_parts[0] not in SCHEDULE_EVENTS:
         return False
@@ -39,7 +39,6 @@ def is_superseded(session: Session, message: OutboxMessage) -> bool:
     ]
     later_messages = select(OutboxMessage.id).where(
         OutboxMessage.business_id == message.business_id,
-        OutboxMessage.recipient == message.recipient,
         OutboxMessage.created_at > message.created_at,
         or_(*is_about_job),
     )
