@@ -44,6 +44,12 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
     {
+      name: 'benchmark',
+      testDir: 'benchmarks',
+      testMatch: '*.bench.ts',
+      timeout: 600_000,
+    },
+    {
       name: 'screenshots',
       testMatch: '*.screens.ts',
       timeout: 240_000,

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test, TODAY, toInstant, type Owner } from './support';
 
 const createJob = async (owner: Owner, start: string, name = 'Priya Nair') =>
@@ -8,13 +6,6 @@ const createJob = async (owner: Owner, start: string, name = 'Priya Nair') =>
     await owner.createService(),
     start,
   );
-
-const swipeLeft = async (page: Page) => {
-  await page.mouse.move(330, 500);
-  await page.mouse.down();
-  await page.mouse.move(120, 500, { steps: 6 });
-  await page.mouse.up();
-};
 
 test('a job shows its drive and opens its detail', async ({ owner, phone }) => {
   const job = await createJob(owner, toInstant('10:00'));
@@ -39,11 +30,11 @@ test('swiping moves by a day, or by a week in the week view', async ({
   await phone.launch(owner);
   await phone.openTab('Calendar');
 
-  await swipeLeft(page);
+  await phone.swipeLeft();
   await expect(page.getByRole('button', { name: 'Tom Becker' })).toBeVisible();
 
   await phone.openTab('Week');
-  await swipeLeft(page);
+  await phone.swipeLeft();
   await expect(page.getByRole('button', { name: 'Elena Ruiz' })).toBeVisible();
 });
 

@@ -72,6 +72,13 @@ export class Phone {
     return this.page.getByRole('tab', { name, exact: true }).click();
   }
 
+  async swipeLeft() {
+    await this.page.mouse.move(330, 500);
+    await this.page.mouse.down();
+    await this.page.mouse.move(120, 500, { steps: 6 });
+    await this.page.mouse.up();
+  }
+
   fill(label: string, text: string) {
     return this.page
       .getByRole('textbox', { name: label, exact: true })
