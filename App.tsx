@@ -6,7 +6,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, ToastHost } from './src/components';
 import { useBackgroundWork } from './src/hooks/useBackgroundWork';
 import { DeviceServicesContext } from './src/hooks/useDeviceServices';
-import { useLanguage, usePreferences } from './src/hooks/usePreferences';
+import {
+  resolveLanguage,
+  useLanguage,
+  usePreferences,
+} from './src/hooks/usePreferences';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LaunchScreen } from './src/screens/auth/LaunchScreen';
@@ -47,19 +51,28 @@ const LoadedApp = () => {
   );
 };
 
-export const App = ({ services }: { services: DeviceServices }) => (
-  <DeviceServicesContext value={services}>
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={services.initialSafeAreaMetrics}>
-        {/* The launch and crash screens cannot read the stored theme. */}
-        <ThemeProvider preference="system">
-          <ErrorBoundary>
-            <StoreProvider fallback={<LaunchScreen />}>
-              <LoadedApp />
-            </StoreProvider>
-          </ErrorBoundary>
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  </DeviceServicesContext>
-);
+export const App = ({ services }: { services: DeviceServices }) => {
+  // The crash screen follows the phone's language until the stored one is loaded.
+  useLayoutEffect(() => {
+    i18n.changeLanguage(
+      resolveLanguage('system', services.getLocale().languageTag),
+    );
+  }, [services]);
+
+  return (
+    <DeviceServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={services.initialSafeAreaMetrics}>
+          {/* The launch and crash screens cannot read the stored theme. */}
+          <ThemeProvider preference="system">
+            <ErrorBoundary>
+              <StoreProvider fallback={<LaunchScreen />}>
+                <LoadedApp />
+              </StoreProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </DeviceServicesContext>
+  );
+};

@@ -36,12 +36,20 @@ watchDeviceState('languageTag', () => {
   locale = getLocale();
 });
 
+const readToken = async (): Promise<string | null> => {
+  const { keychainState, token } = getDeviceState();
+  if (keychainState === 'failing') {
+    throw new Error('Cannot read the token: keychainState is failing');
+  }
+  return keychainState === 'unresponsive' ? new Promise(() => {}) : token;
+};
+
 export const browserServices: DeviceServices = {
   apiUrl: import.meta.env.API_URL,
   clock: { now: getDeviceTime },
   storage: AsyncStorage,
   secureStorage: {
-    read: async () => getDeviceState().token,
+    read: readToken,
     write: async token => updateDeviceState({ token }),
     clear: async () => updateDeviceState({ token: null }),
   },

@@ -29,6 +29,8 @@ export interface DeviceState {
   externalActions: ExternalAction[];
   /** The content of the keychain. */
   token: string | null;
+  /** An unresponsive keychain holds the launch screen, and a failing one crashes the launch. */
+  keychainState: 'working' | 'unresponsive' | 'failing';
   /** Becomes the stored session at the next launch. */
   pendingSignIn: Schemas['VerifyResponse'] | null;
 }
@@ -59,6 +61,7 @@ const INITIAL_STATE: DeviceState = {
   tappedJobId: null,
   externalActions: [],
   token: null,
+  keychainState: 'working',
   pendingSignIn: null,
 };
 

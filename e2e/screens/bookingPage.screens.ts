@@ -5,13 +5,18 @@ import {
   devApi,
   expect,
   generateEmail,
+  LONG_BUSINESS_NAME,
   test,
   toInstant,
   type Owner,
 } from '../support';
 import { ADD_ONS, BookingPage, createBooking } from '../support/bookingPage';
+import { BROWSER_LOCALES } from '../support/pageTexts';
 
 const THURSDAY = '2027-01-14';
+const THURSDAY_LABEL = '(Thursday|jueves)';
+const TWO_PM_LABEL = '(2|14):00';
+const THREE_PM_LABEL = '(3|15):00';
 
 const createServices = async (owner: Owner) => {
   await owner.createService({
@@ -27,102 +32,118 @@ const createServices = async (owner: Owner) => {
   });
 };
 
-test('booking steps', async ({ owner, page }) => {
-  await owner.api.patch('/business', { taxRatePercent: 8.25 });
-  const service = await createServices(owner);
-  await createBooking(owner, service.id, '11:30', THURSDAY);
-  await owner.api.post('/time-blocks', {
-    start: toInstant('09:00', '2027-01-13'),
-    end: toInstant('17:00', '2027-01-13'),
-  });
-  const booking = new BookingPage(page);
-  const email = generateEmail();
+for (const { language, locale } of BROWSER_LOCALES) {
+  test.describe(language, () => {
+    test.use({ locale });
 
-  await booking.open(owner);
-  await captureScreen(page, 'booking-services');
-  await booking.press('Full detail');
-  await page.getByRole('checkbox', { name: 'SUV' }).check();
-  await captureScreen(page, 'booking-extras');
-  await booking.press('Continue');
-  await booking.press('Add address');
-  await page.getByRole('combobox').fill('rivera 23');
-  await page.getByRole('option').first().waitFor();
-  await captureScreen(page, 'booking-address');
-  await booking.chooseAddress(ADDRESSES.pocitos.text);
-  await booking.getChoice('Thursday').check();
-  await booking.getChoice('2:00').check();
-  await captureScreen(page, 'booking-slots');
-  await booking.chooseTime('2:00');
-  await booking.press('Confirm booking');
-  await captureScreen(page, 'booking-details', { height: 1250 });
-  await booking.fillDetails();
-  await booking.getField('E-mail').fill(email);
-  await booking.press('Confirm booking');
-  await expect(booking.getHeading()).toContainText("You're booked");
-  await captureScreen(page, 'booking-confirmed');
+    test('booking steps', async ({ owner, page }) => {
+      await owner.api.patch('/business', { taxRatePercent: 8.25, language });
+      const service = await createServices(owner);
+      await createBooking(owner, service.id, '11:30', THURSDAY);
+      await owner.api.post('/time-blocks', {
+        start: toInstant('09:00', '2027-01-13'),
+        end: toInstant('17:00', '2027-01-13'),
+      });
+      const booking = new BookingPage(page, language);
+      const email = generateEmail();
 
-  await booking.press('Reschedule');
-  await booking.getChoice('3:00').check();
-  await captureScreen(page, 'booking-reschedule');
-  await booking.press('Keep it');
-  await booking.press(/^Cancel$/);
-  await captureScreen(page, 'booking-cancel');
-  await booking.press('Cancel booking');
-  await expect(booking.getHeading()).toContainText('canceled');
-  await captureScreen(page, 'booking-canceled');
+      await booking.open(owner);
+      await captureScreen(page, 'booking-services');
+      await booking.press('Full detail');
+      await page.getByRole('checkbox', { name: 'SUV' }).check();
+      await captureScreen(page, 'booking-extras');
+      await booking.press(booking.getText('continue'));
+      await booking.press(booking.getText('addAddress'));
+      await page.getByRole('combobox').fill('rivera 23');
+      await page.getByRole('option').first().waitFor();
+      await captureScreen(page, 'booking-address');
+      await booking.chooseAddress(ADDRESSES.pocitos.text);
+      await booking.getChoice(THURSDAY_LABEL).check();
+      await booking.getChoice(TWO_PM_LABEL).check();
+      await captureScreen(page, 'booking-slots');
+      await booking.chooseTime(TWO_PM_LABEL);
+      await booking.press(booking.getText('submit'));
+      await captureScreen(page, 'booking-details', { height: 1250 });
+      await booking.fillDetails();
+      await booking.getField(booking.getText('emailLabel')).fill(email);
+      await booking.press(booking.getText('submit'));
+      await expect(booking.getHeading()).toContainText(
+        booking.getText('bookedTitle', 'manage'),
+      );
+      await captureScreen(page, 'booking-confirmed');
 
-  const [confirmation] = await devApi.listMessages(email);
-  await page.goto('about:blank');
-  await page.setContent(confirmation!.html!);
-  await captureScreen(page, 'booking-email');
-});
+      await booking.press(booking.getText('reschedule', 'manage'));
+      await booking.getChoice(THREE_PM_LABEL).check();
+      await captureScreen(page, 'booking-reschedule');
+      await booking.press(booking.getText('keepTime', 'manage'));
+      await booking.press(
+        new RegExp(`^${booking.getText('cancel', 'manage')}$`),
+      );
+      await captureScreen(page, 'booking-cancel');
+      await booking.press(booking.getText('confirmCancel', 'manage'));
+      await expect(booking.getHeading()).toContainText(
+        booking.getText('canceledTitle', 'manage'),
+      );
+      await captureScreen(page, 'booking-canceled');
 
-test('booking states', async ({ owner, page }) => {
-  const service = await createServices(owner);
-  const booking = new BookingPage(page);
-  const setAvailability = async (changes: object) =>
-    owner.api.put('/availability', {
-      ...(await owner.api.get<object>('/availability')),
-      ...changes,
+      const [confirmation] = await devApi.listMessages(email);
+      await page.goto('about:blank');
+      await page.setContent(confirmation!.html!);
+      await captureScreen(page, 'booking-email');
     });
 
-  await page.route('**/slots?*', () => {});
-  await booking.open(owner);
-  await booking.press('Express wash');
-  await captureScreen(page, 'booking-loading');
-  await page.route('**/slots?*', route => route.abort());
-  await page.reload();
-  await captureScreen(page, 'booking-load-failed');
-  await page.unrouteAll();
-  await booking.press('Try again');
+    test('booking states', async ({ owner, page }) => {
+      await owner.api.patch('/business', { name: LONG_BUSINESS_NAME });
+      const service = await createServices(owner);
+      const booking = new BookingPage(page, language);
+      const setAvailability = async (changes: object) =>
+        owner.api.put('/availability', {
+          ...(await owner.api.get<object>('/availability')),
+          ...changes,
+        });
 
-  await booking.getChoice('Thursday').check();
-  await booking.chooseTime('2:00');
-  await booking.fillDetails();
-  await createBooking(owner, service.id, '14:00', THURSDAY);
-  await booking.press('Confirm booking');
-  await page.getByText('Slot no longer available').waitFor();
-  await captureScreen(page, 'booking-slot-taken');
+      await page.route('**/slots?*', () => {});
+      await booking.open(owner);
+      await booking.press('Express wash');
+      await captureScreen(page, 'booking-loading');
+      await page.route('**/slots?*', route => route.abort());
+      await page.reload();
+      await captureScreen(page, 'booking-load-failed');
+      await page.unrouteAll();
+      await booking.press(booking.getText('retry', 'page'));
 
-  await booking.press('Change address');
-  await page.getByRole('combobox').fill('Zzyzx 99');
-  await page.getByText('Address not found').waitFor();
-  await captureScreen(page, 'booking-address-not-found');
-  await setAvailability({ maxTravelMin: 5 });
-  await booking.chooseAddress(ADDRESSES.carrasco.text);
-  await page.getByText('outside our service area').first().waitFor();
-  await captureScreen(page, 'booking-outside-area');
-  await setAvailability({ maxTravelMin: 45, weekly: [] });
-  await page.reload();
-  await page.getByText('no free times').first().waitFor();
-  await captureScreen(page, 'booking-no-times');
+      await booking.getChoice(THURSDAY_LABEL).check();
+      await booking.chooseTime(TWO_PM_LABEL);
+      await booking.fillDetails();
+      await createBooking(owner, service.id, '14:00', THURSDAY);
+      await booking.press(booking.getText('submit'));
+      await page.getByText(booking.getText('error.slot_unavailable')).waitFor();
+      await captureScreen(page, 'booking-slot-taken');
 
-  await owner.api.patch('/business', { bookingEnabled: false });
-  await page.reload();
-  await captureScreen(page, 'booking-closed');
-  await page.goto(`${API_URL}/b/no-such-business`);
-  await captureScreen(page, 'booking-unknown-link');
-});
+      await booking.press(booking.getText('changeAddress'));
+      await page.getByRole('combobox').fill('Zzyzx 99');
+      await page.getByText(booking.getText('addressNotFound')).waitFor();
+      await captureScreen(page, 'booking-address-not-found');
+      await setAvailability({ maxTravelMin: 5 });
+      await booking.chooseAddress(ADDRESSES.carrasco.text);
+      await page
+        .getByText(booking.getText('error.outside_service_area'))
+        .first()
+        .waitFor();
+      await captureScreen(page, 'booking-outside-area');
+      await setAvailability({ maxTravelMin: 45, weekly: [] });
+      await page.reload();
+      await page.getByText(booking.getText('noTimes')).first().waitFor();
+      await captureScreen(page, 'booking-no-times');
+
+      await owner.api.patch('/business', { bookingEnabled: false });
+      await page.reload();
+      await captureScreen(page, 'booking-closed');
+      await page.goto(`${API_URL}/b/no-such-business`);
+      await captureScreen(page, 'booking-unknown-link');
+    });
+  });
+}
 
 test.describe('on a Spanish desktop', () => {
   const viewport = { width: 1280, height: 900 };

@@ -1,4 +1,11 @@
-import { captureScreen, expect, test, toInstant } from '../support';
+import {
+  API_URL,
+  captureScreen,
+  expect,
+  LONG_BUSINESS_NAME,
+  test,
+  toInstant,
+} from '../support';
 
 test('settings on the pro plan', async ({ owner, phone, page }) => {
   await owner.createService();
@@ -36,7 +43,7 @@ test('settings on the free plan, with long names', async ({
   page,
 }) => {
   await owner.api.patch('/business', {
-    name: 'Rivera Brothers Premium Mobile Detailing and Ceramic Coating',
+    name: LONG_BUSINESS_NAME,
     ownerName: 'Samuel Alejandro Rivera de la Fuente Etcheverry',
   });
   await owner.setPlan('free');
@@ -55,6 +62,20 @@ test('settings on the free plan, with long names', async ({
 
   await phone.press('Booking link');
   await captureScreen(page, 'settings-upgrade');
+});
+
+test('learned drive times', async ({ owner, phone, page }) => {
+  // The server learns this factor in the background, after five timed drives.
+  await page.route(`${API_URL}/sync`, async route => {
+    const response = await route.fetch();
+    const changes = await response.json();
+    changes.business.travelFactor = 1.15;
+    await route.fulfill({ response, json: changes });
+  });
+  await phone.launch(owner);
+  await phone.openTab('Settings');
+  await expect(phone.getText('15%')).toBeVisible();
+  await captureScreen(page, 'settings-drive-times', { height: 1100 });
 });
 
 test('notifications', async ({ owner, phone, page }) => {

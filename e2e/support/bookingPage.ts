@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import type { Language } from '../../src/services/api/models';
 import { API_URL } from './environment';
 import { generatePhone, type Owner } from './owner';
+import { getPageText } from './pageTexts';
 import { ADDRESSES, toInstant } from './sampleData';
 
 export const ADD_ONS = [
@@ -31,7 +33,14 @@ export const createBooking = async (
 
 /** Drives the public booking and manage pages in `page`. */
 export class BookingPage {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    readonly language: Language = 'en',
+  ) {}
+
+  getText(key: string, namespace = 'booking') {
+    return getPageText(this.language, namespace, key);
+  }
 
   async open(owner: Owner) {
     const { slug } = await owner.getBusiness();
@@ -66,8 +75,8 @@ export class BookingPage {
   }
 
   async fillDetails(phone = generatePhone()) {
-    await this.getField('Name').fill('Priya Nair');
-    await this.getField('Mobile number').fill(phone);
+    await this.getField(this.getText('nameLabel')).fill('Priya Nair');
+    await this.getField(this.getText('phoneLabel')).fill(phone);
     await this.chooseAddress(ADDRESSES.pocitos.text);
   }
 

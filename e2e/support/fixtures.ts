@@ -14,6 +14,8 @@ interface Fixtures {
   /** A new business on the pro plan, with setup complete. */
   owner: Owner;
   phone: Phone;
+  /** A console error that the test causes on purpose. */
+  expectedConsoleError: RegExp | undefined;
   serverClock: void;
   consoleErrorCheck: void;
 }
@@ -28,8 +30,10 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
+  expectedConsoleError: [undefined, { option: true }],
+
   consoleErrorCheck: [
-    async ({ context }, runTest) => {
+    async ({ context, expectedConsoleError }, runTest) => {
       const errors: string[] = [];
       context.on('weberror', webError =>
         errors.push(String(webError.error().stack)),
@@ -38,6 +42,7 @@ export const test = baseTest.extend<Fixtures>({
         const text = message.text();
         if (
           message.type() === 'error' &&
+          !expectedConsoleError?.test(text) &&
           !EXPECTED_CONSOLE_ERRORS.some(pattern => pattern.test(text))
         ) {
           errors.push(text);

@@ -28,6 +28,17 @@ const VARIANTS: Record<string, Partial<Settings>> = {
 const selectedVariants =
   process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
 
+/** A public page takes its language from the browser, so its scenario runs once for each locale. */
+const listVariants = async (page: Page): Promise<string[]> => {
+  const { isSpanish, isApp } = await page.evaluate(() => ({
+    isSpanish: navigator.language.startsWith('es'),
+    isApp: Boolean(window.device),
+  }));
+  return selectedVariants.filter(variant =>
+    variant === 'spanish' ? isSpanish || isApp : !isSpanish,
+  );
+};
+
 const applySettings = async (page: Page, settings: Settings) => {
   await page.setViewportSize({
     width: settings.width,
@@ -78,7 +89,7 @@ export const captureScreen = async (
   name: string,
   options: { height?: number } = {},
 ) => {
-  for (const variant of selectedVariants) {
+  for (const variant of await listVariants(page)) {
     if (!VARIANTS[variant]) {
       throw new Error(
         `VARIANTS must be among ${Object.keys(VARIANTS)}, not ${variant}`,
