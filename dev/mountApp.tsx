@@ -12,6 +12,7 @@ import {
   updateDeviceState,
   watchDeviceState,
 } from './device/deviceState';
+import { installFontScale } from './device/fontScale';
 import { installOfflineSwitch } from './device/network';
 
 /** Stores a session that the panel or a test obtained from the API. */
@@ -53,6 +54,7 @@ watchDeviceState(
   tag => tag && i18n.changeLanguage(tag.slice(0, 2)),
 );
 installOfflineSwitch(browserServices.apiUrl);
+installFontScale();
 startAlertTimer();
 
 applyPendingSignIn().then(() =>

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const MAP_TIMEOUT_MS = 60_000;
+const INSET_TRANSITION_MS = 120;
 const MAX_ATTEMPTS = 8;
 const ATTEMPT_INTERVAL_MS = 150;
 
@@ -40,10 +41,6 @@ const listVariants = async (page: Page): Promise<string[]> => {
 };
 
 const applySettings = async (page: Page, settings: Settings) => {
-  await page.setViewportSize({
-    width: settings.width,
-    height: settings.height,
-  });
   await page.emulateMedia({ colorScheme: settings.colorScheme });
   await page.evaluate(({ insetTop, insetBottom, isTextLarge, languageTag }) => {
     const { style, classList } = document.documentElement;
@@ -54,6 +51,12 @@ const applySettings = async (page: Page, settings: Settings) => {
     window.device?.updateState({ languageTag });
     return document.fonts.ready;
   }, settings);
+  // A sheet measures its container only on a resize, so the insets have to change first.
+  await page.waitForTimeout(INSET_TRANSITION_MS);
+  await page.setViewportSize({
+    width: settings.width,
+    height: settings.height,
+  });
 };
 
 /** A map's page sets `data-streets` once it has drawn its tiles or given up. */

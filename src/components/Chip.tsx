@@ -82,7 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },

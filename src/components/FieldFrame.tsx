@@ -43,7 +43,7 @@ export const useFieldBoxStyles = createThemedStyles(({ colors }) => ({
     gap: 10,
     paddingHorizontal: 14,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },

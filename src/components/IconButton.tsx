@@ -27,8 +27,10 @@ export const IconButton = ({
   variant = 'raised',
   isDisabled = false,
 }: IconButtonProps) => {
-  const { colors, shadows } = useThemeTokens();
+  const { colors, shadows, isDark } = useThemeTokens();
   const { background, foreground } = VARIANT_COLORS[variant];
+  // A shadow does not show on a dark map.
+  const boxShadow = isDark ? `inset 0 0 0 1px ${colors.border}` : shadows.card;
   return (
     <Touchable
       aria-label={label}
@@ -40,7 +42,7 @@ export const IconButton = ({
         style={[
           styles.circle,
           { backgroundColor: colors[background] },
-          variant === 'raised' && { boxShadow: shadows.card },
+          variant === 'raised' && { boxShadow },
         ]}
       >
         <Icon name={icon} size={22} color={foreground} />

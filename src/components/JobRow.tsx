@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     columnGap: spacing.sm,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },

@@ -55,15 +55,17 @@ const RefusedJob = ({ jobId, mutations, onAction }: RefusedJobProps) => {
             dispatch(refusalsDismissed(jobId));
           }}
         />
-        <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={() => {
-            onAction();
-            dispatch(retryRefusedEdits(jobId));
-          }}
-        />
+        {refusal?.code !== 'job_not_found' && (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => {
+              onAction();
+              dispatch(retryRefusedEdits(jobId));
+            }}
+          />
+        )}
       </Columns>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 
 interface SectionHeaderProps {
@@ -14,7 +14,7 @@ export const SectionHeader = ({ title, trailing }: SectionHeaderProps) => (
     <AppText role="heading" variant="heading" style={styles.title}>
       {title}
     </AppText>
-    {trailing}
+    {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
   </View>
 );
 
@@ -26,6 +26,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
     marginTop: spacing.xs,
+  },
+  // A link's target is taller than the heading's line, and overlaps the gaps around it.
+  trailing: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
   },
   title: { flexShrink: 1 },
 });

@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
   },
   filled: { margin: 3, borderRadius: radii.control - 3 },
-  selectedFilled: { backgroundColor: colors.surface },
+  selectedFilled: { backgroundColor: colors.selectedSegment },
   underlined: { borderBottomWidth: 2, borderBottomColor: colors.border },
   selectedUnderlined: { borderBottomColor: colors.primary },
 }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import {
@@ -16,7 +17,7 @@ export interface SelectFieldProps extends FieldFrameProps {
   /** The text of the current choice. */
   value?: string | null;
   placeholder?: string;
-  /** Leads the value. A field without one shows a trailing chevron. */
+  /** Leads the value where there is room. A field without one shows a trailing chevron. */
   icon?: IconName;
   onPress: () => void;
   isDisabled?: boolean;
@@ -35,6 +36,7 @@ export const SelectField = ({
 }: SelectFieldProps) => {
   const { t } = useTranslation();
   const boxStyles = useFieldBoxStyles();
+  const isNarrow = useIsNarrow();
   const text = value || placeholder || t('common.choose');
 
   return (
@@ -52,7 +54,7 @@ export const SelectField = ({
           isDisabled && boxStyles.disabled,
         ]}
       >
-        {icon && <Icon name={icon} color="textSecondary" />}
+        {icon && !isNarrow && <Icon name={icon} color="textSecondary" />}
         <AppText
           color={value ? 'text' : 'textSecondary'}
           numberOfLines={2}

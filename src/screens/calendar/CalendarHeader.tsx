@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { sizes, spacing } from '../../theme';
 import type { CalendarMode } from './timelineScale';
 
@@ -37,9 +38,10 @@ export const CalendarHeader = ({
   const { DateTimePicker } = useDeviceServices();
   const { formatDate } = useFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   const year = date.slice(0, 4);
   const month = today.startsWith(year)
-    ? formatDate(date, 'monthName')
+    ? formatDate(date, isNarrow ? 'monthShort' : 'monthName')
     : `${formatDate(date, 'monthShort')} ${year}`;
 
   return (

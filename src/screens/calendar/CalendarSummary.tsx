@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  summary: { flex: 1 },
+  summary: { flex: 1, paddingVertical: spacing.sm },
 });

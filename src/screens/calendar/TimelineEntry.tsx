@@ -18,7 +18,7 @@ import { TravelBar } from './TravelBar';
 const LINE_HEIGHT = 19;
 /** The day view's bar is at least high enough for its label. */
 const MIN_BAR_HEIGHTS: Record<CalendarMode, number> = { day: 20, week: 5 };
-const CORNER_RADII: Record<CalendarMode, number> = { day: 10, week: 6 };
+const CORNER_RADII: Record<CalendarMode, number> = { day: 8, week: 4 };
 
 interface EntryProps<Entry> {
   position: PositionedEntry<Entry>;
@@ -67,6 +67,7 @@ const EntryBox = ({
           isDay ? styles.dayBox : styles.weekBox,
           {
             backgroundColor: colors[background],
+            borderColor: colors[foreground],
             borderRadius: CORNER_RADII[entryProps.mode],
           },
           hasTravelBar && styles.belowBar,
@@ -186,8 +187,16 @@ const styles = StyleSheet.create({
     flex: 1,
     overflow: 'hidden',
     paddingTop: 6,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md - 3,
+    paddingRight: spacing.sm,
+    borderLeftWidth: 3,
   },
-  weekBox: { flex: 1, overflow: 'hidden', paddingTop: 3, paddingLeft: 3 },
+  weekBox: {
+    flex: 1,
+    overflow: 'hidden',
+    paddingTop: 3,
+    paddingLeft: 2,
+    borderLeftWidth: 2,
+  },
   belowBar: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
 });

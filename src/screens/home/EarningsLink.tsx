@@ -8,7 +8,7 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { dayEarningsLoaded } from '../../store/recordsReducer';
-import { sizes, spacing } from '../../theme';
+import { sizes } from '../../theme';
 
 /** `totalCents` is the server's total, or the last one that this phone saw for `date`. */
 const useDayEarnings = (date: string) => {
@@ -59,10 +59,5 @@ export const EarningsLink = ({ today }: { today: string }) => {
 };
 
 const styles = StyleSheet.create({
-  // The target is taller than the heading's line, and overlaps the gaps around it.
-  link: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    marginVertical: -spacing.sm,
-  },
+  link: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

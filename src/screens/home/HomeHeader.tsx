@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, ScreenHeader, StatusBadge, Touchable } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useBusiness } from '../../hooks/useRecords';
 import { sizes } from '../../theme';
 import { capitalize } from '../../utils/dateFormatter';
@@ -20,6 +21,7 @@ export const HomeHeader = ({ now, today }: { now: number; today: string }) => {
   const { navigate } = useNavigation();
   const { formatDate, toClockTime } = useFormatter();
   const { isPro, logoUrl, ownerName, planStatus } = useBusiness();
+  const isNarrow = useIsNarrow();
   const planName = t(isPro ? 'common.pro' : 'common.free');
   const proTone = planStatus === 'past_due' ? 'travel' : 'primary';
 
@@ -32,13 +34,18 @@ export const HomeHeader = ({ now, today }: { now: number; today: string }) => {
       })}
       trailing={
         <View style={styles.actions}>
-          <Touchable
-            aria-label={t('home.planLabel', { plan: planName })}
-            onPress={() => navigate('Plan')}
-            style={styles.target}
-          >
-            <StatusBadge label={planName} tone={isPro ? proTone : 'neutral'} />
-          </Touchable>
+          {!isNarrow && (
+            <Touchable
+              aria-label={t('home.planLabel', { plan: planName })}
+              onPress={() => navigate('Plan')}
+              style={styles.target}
+            >
+              <StatusBadge
+                label={planName}
+                tone={isPro ? proTone : 'neutral'}
+              />
+            </Touchable>
+          )}
           <Touchable
             aria-label={t('home.profileLabel')}
             onPress={() => navigate('Tabs', { screen: 'Settings' })}

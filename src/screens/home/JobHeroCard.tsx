@@ -63,7 +63,7 @@ export const JobHeroCard = ({
             </AppText>
           ) : null}
         </AppText>
-        <AppText variant="bodyStrong" color="onGradient" numberOfLines={3}>
+        <AppText variant="bodyStrong" color="onGradient">
           {job.serviceName} · {job.clientName} ·{' '}
           {formatTime(job.start).replace(' ', '\u00a0')}
         </AppText>

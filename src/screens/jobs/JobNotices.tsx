@@ -68,6 +68,13 @@ export const JobNotices = ({ leg, progress }: JobNoticesProps) => {
   const { job, conflicts } = leg;
   const syncState = useJobSyncState(job.id);
   const isOnline = useIsOnline();
+  const conflictMessages = conflicts.map(({ kind, other, lateByMin }) =>
+    t(`jobDetail.overlap.${kind}`, {
+      duration: formatDuration(lateByMin),
+      client: other.clientName,
+      time: formatTime(other.start),
+    }),
+  );
 
   return (
     <>
@@ -80,22 +87,17 @@ export const JobNotices = ({ leg, progress }: JobNoticesProps) => {
           message={t('jobDetail.pending.message')}
         />
       )}
-      {conflicts.map(({ kind, other, lateByMin }) => (
+      {conflicts.length > 0 && (
         <Banner
-          key={kind}
           tone="travel"
           title={t('jobDetail.overlap.title')}
-          message={t(`jobDetail.overlap.${kind}`, {
-            duration: formatDuration(lateByMin),
-            client: other.clientName,
-            time: formatTime(other.start),
-          })}
+          message={conflictMessages.join(' ')}
           action={{
             label: t('jobDetail.overlap.action'),
             onPress: () => navigate('JobForm', { jobId: job.id }),
           }}
         />
-      ))}
+      )}
       <DriveNotice leg={leg} progress={progress} />
     </>
   );

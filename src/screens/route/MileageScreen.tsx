@@ -112,14 +112,14 @@ export const MileageScreen = () => {
         />
       }
     >
-      <View style={styles.line}>
+      <View style={[styles.line, styles.yearStepper]}>
         <IconButton
           variant="plain"
           icon="chevron-left"
           label={t('route.mileage.previousYear')}
           onPress={() => setYear(year - 1)}
         />
-        <AppText variant="heading" align="center" style={styles.fill}>
+        <AppText variant="heading" isTabular>
           {year}
         </AppText>
         <IconButton
@@ -142,5 +142,6 @@ export const MileageScreen = () => {
 const styles = StyleSheet.create({
   month: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  yearStepper: { justifyContent: 'center' },
   fill: { flex: 1 },
 });

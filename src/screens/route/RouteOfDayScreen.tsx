@@ -142,7 +142,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    boxShadow: shadows.card,
+    // The dark map has the panel's color.
+    boxShadow: `0 0 0 1px ${colors.border}, ${shadows.card}`,
   },
   titleLine: {
     flexDirection: 'row',
