@@ -1,3 +1,4 @@
+import { toMilliseconds } from '../utils/time';
 import type { Job } from './api/models';
 import type {
   AlertPermissions,
@@ -6,7 +7,9 @@ import type {
 } from './deviceServices';
 
 /** Android's limit on pending notifications. That of iOS is 64. */
-export const MAX_PENDING_ALERTS = 50;
+const MAX_PENDING_ALERTS = 50;
+/** notifee rejects a time that is not in the future. */
+const OVERDUE_ALERT_DELAY_MS = 2_000;
 
 export interface AlertPlan {
   jobs: Job[];
@@ -15,15 +18,32 @@ export interface AlertPlan {
   describeJob(job: Job): Pick<LeaveAlert, 'title' | 'body'>;
 }
 
-const listAlerts = (plan: AlertPlan, now: number): LeaveAlert[] =>
+/** Returns null if the job needs no alert. */
+const getFireTime = (job: Job, isPending: boolean, now: number) => {
+  if (job.status !== 'scheduled' || !job.leaveBy) {
+    return null;
+  }
+  const leaveBy = toMilliseconds(job.leaveBy);
+  if (leaveBy > now) {
+    return leaveBy;
+  }
+  // A longer drive can move leaveBy into the past before its alert has fired.
+  return isPending && toMilliseconds(job.start) > now
+    ? now + OVERDUE_ALERT_DELAY_MS
+    : null;
+};
+
+const listAlerts = (
+  plan: AlertPlan,
+  pendingJobIds: string[],
+  now: number,
+): LeaveAlert[] =>
   plan.permissions.notifications === 'granted'
     ? plan.jobs
-        .filter(job => job.status === 'scheduled')
-        .map(job => ({
-          job,
-          fireAt: job.leaveBy ? Date.parse(job.leaveBy) : 0,
-        }))
-        .filter(({ fireAt }) => fireAt > now)
+        .flatMap(job => {
+          const fireAt = getFireTime(job, pendingJobIds.includes(job.id), now);
+          return fireAt === null ? [] : { job, fireAt };
+        })
         .sort((a, b) => a.fireAt - b.fireAt)
         .slice(0, MAX_PENDING_ALERTS)
         .map(({ job, fireAt }) => ({
@@ -44,7 +64,7 @@ export const createAlertReconciler = ({
 
   const applyPlan = async (plan: AlertPlan) => {
     const pendingJobIds = await alerts.listScheduledJobIds();
-    const expectedAlerts = listAlerts(plan, clock.now());
+    const expectedAlerts = listAlerts(plan, pendingJobIds, clock.now());
     const obsoleteJobIds = pendingJobIds.filter(
       jobId => !expectedAlerts.some(alert => alert.jobId === jobId),
     );

@@ -1,10 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildJob, getMondayInstant } from '../../../test/factories';
+import {
+  buildJob,
+  buildSyncResponse,
+  getMondayInstant,
+} from '../../../test/factories';
 import { renderWithStore } from '../../../test/render';
 import { createTestServices } from '../../../test/testServices';
 import { useBackgroundWork } from '../../hooks/useBackgroundWork';
 import { updateJob } from '../../store/jobThunks';
+import { changesPulled } from '../../store/recordsReducer';
 import { resumeApp } from '../../store/resumeApp';
 import { tokenRejected } from '../../store/sessionSlice';
 import { signOut } from '../../store/sessionThunks';
@@ -95,6 +100,16 @@ test('a leave-by time in the past shows "Leave now" and schedules nothing', asyn
 
   expect(screen.getByText('Leave now')).toBeTruthy();
   expect(listAlertTimes()).toEqual([]);
+});
+
+test('an alert whose leave-by time moves into the past fires at once', async () => {
+  const now = Date.parse(getMondayInstant('09:28'));
+  const { dispatch, listAlertTimes } = await openHome([buildJob()], { now });
+
+  const jobs = [buildJob({ travelFromPrevMin: 35 })];
+  await dispatch(changesPulled(buildSyncResponse({ jobs })));
+
+  expect(listAlertTimes()).toEqual([new Date(now + 2_000).toISOString()]);
 });
 
 test('without exact alarms, the alert is inexact and Home links to the setting', async () => {
