@@ -25,7 +25,9 @@ export const restoreState =
     dispatch(preferencesChanged(preferences));
     // The iOS keychain outlives an uninstall, so a token counts only with its stored account.
     if (account) {
-      await dispatch(loadAccount(account, await services.secureStorage.read()));
+      // Android can invalidate the key of the token. A new sign-in then replaces the token.
+      const token = await services.secureStorage.read().catch(() => null);
+      await dispatch(loadAccount(account, token));
       dispatch(sessionStarted());
     }
   };

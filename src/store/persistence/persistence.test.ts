@@ -105,6 +105,16 @@ test('a token left in the keychain by an uninstall does not sign in', async () =
   expect(store.getState().session.status).toBe('signedOut');
 });
 
+test('an unreadable token counts as an expired session', async () => {
+  const services = createTestServices();
+  await createSignedInStore(services);
+  services.secureStorage.read = () => Promise.reject(new Error('invalid key'));
+
+  const store = await createStore(services);
+
+  expect(store.getState().session.status).toBe('expired');
+});
+
 test('an unreadable cache is discarded, and the queue is kept', async () => {
   const { services, store, entries } = await createUsedPhone();
   entries.set('user:user-1:cache:jobs:0', '[{"id":');
