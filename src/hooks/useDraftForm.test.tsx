@@ -1,8 +1,10 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
 
+import { buildBusiness, buildSyncResponse } from '../../test/factories';
 import { createProviders } from '../../test/render';
 import { signInAs } from '../../test/testStore';
+import { changesPulled } from '../store/recordsReducer';
 import { tokenRejected } from '../store/sessionSlice';
 import { useDraftForm } from './useDraftForm';
 
@@ -53,6 +55,17 @@ test('a draft discarded during a submit stays discarded', async () => {
   await act(() => form.handleSubmit(form.discardDraft)());
 
   expect(store.getState().drafts.valuesByKey).toEqual({});
+});
+
+test('a setup step is not reopened after an expired session', async () => {
+  const { closeForm, store } = await openEditedForm();
+  const business = buildBusiness({ setupState: 'profile' });
+  act(() => store.dispatch(changesPulled(buildSyncResponse({ business }))));
+  await act(async () => store.dispatch(tokenRejected('token-of-user-1')));
+
+  closeForm();
+
+  expect(store.getState().drafts.interruptedRoute).toBeNull();
 });
 
 test('an expired session keeps the draft and its screen for the next sign-in', async () => {

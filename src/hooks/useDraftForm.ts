@@ -46,8 +46,15 @@ const useReturnAfterSignIn = (key: string) => {
 
   useEffect(
     () => () => {
-      const { session, drafts } = store.getState();
-      if (route && session.status === 'expired' && drafts.valuesByKey[key]) {
+      const { session, drafts, records } = store.getState();
+      const isInterrupted =
+        session.status === 'expired' && drafts.valuesByKey[key];
+      // Setup resumes at its saved step, and its routes do not exist afterwards.
+      if (
+        route &&
+        isInterrupted &&
+        records.business?.setupState === 'complete'
+      ) {
         store.dispatch(
           draftInterrupted({ name: route.name, params: route.params }),
         );
