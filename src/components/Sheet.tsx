@@ -82,6 +82,9 @@ const PresentedSheet = ({
     return () => subscription.remove();
   }, []);
 
+  // The content stays on screen while the sheet slides out, and must not act on a second tap.
+  const isClosed = () => !isMountedRef.current;
+
   const header = title ? (
     <View style={styles.header}>
       <AppText role="heading" variant="heading" style={styles.fill}>
@@ -115,7 +118,13 @@ const PresentedSheet = ({
       onDismiss={() => isMountedRef.current && onClose()}
     >
       {isFullHeight ? (
-        <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+        <View
+          role="dialog"
+          onStartShouldSetResponderCapture={isClosed}
+          aria-modal
+          aria-label={title}
+          style={styles.fill}
+        >
           {header}
           {children}
         </View>
@@ -123,6 +132,7 @@ const PresentedSheet = ({
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             role="dialog"
+            onStartShouldSetResponderCapture={isClosed}
             aria-modal
             aria-label={title}
             onAccessibilityEscape={onClose}
