@@ -14,7 +14,7 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useBusiness } from '../../hooks/useRecords';
-import type { RootScreenProps } from '../../navigation/routes';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { spacing } from '../../theme';
 import { LogoErrorBanner, LogoPicker } from './LogoPicker';
 import { NameFields } from './NameFields';
@@ -62,10 +62,9 @@ const LogoSection = () => {
   );
 };
 
-export const BusinessProfileScreen = ({
-  navigation,
-}: RootScreenProps<'BusinessProfile'>) => {
+export const BusinessProfileScreen = () => {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const isOnline = useIsOnline();
   const { form, saveForm, isSaving, errorMessage } = useBusinessForm({
     draftKey: 'business:profile',
@@ -75,7 +74,7 @@ export const BusinessProfileScreen = ({
     }),
     onSaved: () => {
       showToast(t('business.saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

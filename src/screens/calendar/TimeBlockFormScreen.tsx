@@ -25,6 +25,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useJobsByDate } from '../../hooks/useJobs';
 import { useTimeBlocks } from '../../hooks/useRecords';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/models';
 import { toMilliseconds } from '../../utils/time';
@@ -33,10 +34,10 @@ const MIDNIGHT = '00:00';
 const END_OF_DAY = '24:00';
 
 export const TimeBlockFormScreen = ({
-  navigation,
   route: { params },
 }: RootScreenProps<'TimeBlockForm'>) => {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const { toClockTime, toDate, toInstant } = useFormatter();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
@@ -84,7 +85,7 @@ export const TimeBlockFormScreen = ({
     form.discardDraft();
     setIsDeleting(false);
     showToast(message);
-    navigation.goBack();
+    closeScreen();
   };
   const saveBlock = async () => {
     if (interval && (await save.run({ title, ...interval })).ok) {

@@ -16,6 +16,7 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useJob } from '../../hooks/useJobs';
 import { useBusiness } from '../../hooks/useRecords';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Job, Payment } from '../../services/api/models';
 import { UncachedJob } from '../jobs/UncachedJob';
@@ -34,10 +35,10 @@ const MIN_WIDTH_FOR_ICONS = 375;
 
 const ChargeEditor = ({
   job,
-  navigation,
   route,
 }: RootScreenProps<'Charge'> & { job?: Job }) => {
   const { t } = useTranslation();
+  const { replaceScreen } = useScreenExit();
   const { capabilities, payoutsEnabled } = useBusiness();
   const isOnline = useIsOnline();
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
@@ -57,7 +58,7 @@ const ChargeEditor = ({
     if (result.ok) {
       form.discardDraft();
       setIsSheetOpen(false);
-      navigation.replace('PaymentStatus', {
+      replaceScreen('PaymentStatus', {
         paymentId: result.data.id,
         view: method === 'link' ? 'link' : 'qr',
       });

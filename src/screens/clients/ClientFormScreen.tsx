@@ -6,6 +6,7 @@ import { ClientFields } from '../../components/clients/ClientFields';
 import { ClientFormActions } from '../../components/clients/ClientFormActions';
 import { useClientForm } from '../../components/clients/useClientForm';
 import { useClient } from '../../hooks/useRecords';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Client } from '../../services/api/models';
 import { DeleteClientSheet } from './DeleteClientSheet';
@@ -19,16 +20,17 @@ const ClientEditor = ({
   route,
 }: ClientFormScreenProps & { client: Client | undefined }) => {
   const { t } = useTranslation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   const openClient = ({ id }: Client) =>
-    navigation.replace('ClientDetail', { clientId: id });
+    replaceScreen('ClientDetail', { clientId: id });
   const clientForm = useClientForm({
     client,
     searchQuery: route.params?.searchQuery,
     onSaved: savedClient => {
       showToast(t('clients.form.saved'));
       if (client) {
-        navigation.goBack();
+        closeScreen();
       } else {
         openClient(savedClient);
       }

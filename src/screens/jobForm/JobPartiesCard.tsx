@@ -30,7 +30,12 @@ export const JobPartiesCard = ({ jobForm }: { jobForm: JobForm }) => {
 
   const selectClient = (newClient: Client) => {
     const clientValues = getClientValues(newClient);
-    const hasOwnAddress = address && address.text !== client?.address?.text;
+    // A new job for a client without an address starts with that of their latest job.
+    const clientAddress =
+      client && !jobForm.job
+        ? getClientValues(client).address?.address
+        : client?.address;
+    const hasOwnAddress = address && address.text !== clientAddress?.text;
     changeValues({
       ...(!values.serviceId && clientValues),
       clientId: newClient.id,

@@ -95,6 +95,13 @@ export const getServiceValues = (
   } satisfies Partial<JobFormValues>;
 };
 
+export const findOnlyActiveService = (
+  services: Service[],
+): Service | undefined => {
+  const activeServices = services.filter(({ active }) => active);
+  return activeServices.length === 1 ? activeServices[0] : undefined;
+};
+
 export const getPlacement = (
   values: JobFormValues,
   formatter: Formatter,
@@ -114,14 +121,14 @@ export const getRepeat = (values: JobFormValues): JobCreate['repeat'] =>
 const isEqual = (a: unknown, b: unknown) =>
   JSON.stringify(a) === JSON.stringify(b);
 
-/** Returns only what the user changed, so that other edits of the job are not overwritten. */
+/** Returns only what differs from `initial`, so that edits made elsewhere since then are kept. */
 export const buildJobPatch = (
   job: Job,
+  initial: JobFormValues,
   values: JobFormValues,
   placement: Placement,
   formatter: Formatter,
 ): JobPatch => {
-  const initial = getJobValues(job, formatter);
   const hasChanged = (...names: (keyof JobFormValues)[]) =>
     names.some(name => !isEqual(values[name], initial[name]));
   const hasNewService = hasChanged('serviceId', 'addOnIds');

@@ -11,6 +11,7 @@ import { addDays, countDaysBetween } from '../../utils/dates';
 import { MINUTE_MS } from '../../utils/time';
 import {
   createEmptyValues,
+  findOnlyActiveService,
   getJobValues,
   getServiceValues,
   type JobFormValues,
@@ -54,6 +55,7 @@ export const useInitialValues = (params: JobFormParams): JobFormValues => {
   const templateJob = useJob(params.templateJobId);
   const client = useClient(params.clientId ?? templateJob?.clientId);
   const getClientValues = useGetClientValues();
+  const onlyService = findOnlyActiveService(useServices());
   const { toClockTime, toDate } = formatter;
 
   const getStart = (): [date: string, time: string] => {
@@ -82,6 +84,7 @@ export const useInitialValues = (params: JobFormParams): JobFormValues => {
       ? getJobValues(editedJob, formatter)
       : {
           ...createEmptyValues(...getStart()),
+          ...(onlyService && getServiceValues(onlyService, [], formatter)),
           ...(client && getClientValues(client, templateJob)),
         },
   );

@@ -7,6 +7,7 @@ import { useJob } from '../../hooks/useJobs';
 import { useClient, useServices } from '../../hooks/useRecords';
 import {
   buildJobPatch,
+  findOnlyActiveService,
   getPlacement,
   getServiceValues,
   type JobFormValues,
@@ -47,7 +48,8 @@ export const useJobForm = (params: JobFormParams) => {
   });
   useEffect(() => applyTappedSlot(), []);
 
-  const onlyService = activeServices.length === 1 ? activeServices[0] : null;
+  // The first service may be created while this form is open.
+  const onlyService = findOnlyActiveService(services);
   const selectOnlyService = useEffectEvent(() => {
     if (onlyService && !values.serviceId) {
       changeValues(getServiceValues(onlyService, [], formatter));
@@ -71,7 +73,10 @@ export const useJobForm = (params: JobFormParams) => {
     bufferMin: (keepsService ? job : service)?.bufferMin ?? 0,
     activeServices,
     placement,
-    patch: job && placement && buildJobPatch(job, values, placement, formatter),
+    patch:
+      job &&
+      placement &&
+      buildJobPatch(job, initialValues, values, placement, formatter),
   };
 };
 

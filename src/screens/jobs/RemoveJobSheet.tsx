@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJobActions } from '../../hooks/useJobActions';
 import { useGetJobContact } from '../../hooks/useJobContact';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import type { ApiFailure } from '../../services/api/errors';
 import type { Job, SeriesScope } from '../../services/api/models';
 import { toMilliseconds } from '../../utils/time';
@@ -37,7 +37,7 @@ export const RemoveJobSheet = ({
   onDeletingChange,
 }: RemoveJobSheetProps) => {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { clock } = useDeviceServices();
   const { formatDateTime } = useFormatter();
   const { deleteJob, updateJob } = useJobActions();
@@ -70,7 +70,7 @@ export const RemoveJobSheet = ({
     onClose();
     showToast(t(isDeletion ? 'day.toast.deleted' : 'day.toast.canceled'));
     if (isDeletion) {
-      goBack();
+      closeScreen();
     }
   };
 

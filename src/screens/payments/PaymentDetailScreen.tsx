@@ -20,6 +20,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useClient } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Payment } from '../../services/api/models';
 import { spacing } from '../../theme';
@@ -147,24 +148,27 @@ const PaymentDetail = ({
 };
 
 export const PaymentDetailScreen = ({
-  navigation,
   route,
-}: RootScreenProps<'PaymentDetail'>) => (
-  <PaymentLoader paymentId={route.params.paymentId}>
-    {payment =>
-      isPaid(payment) ? (
-        <PaymentDetail payment={payment} />
-      ) : (
-        <ClosedView
-          payment={payment}
-          onRenewed={paymentId =>
-            navigation.replace('PaymentStatus', { paymentId })
-          }
-        />
-      )
-    }
-  </PaymentLoader>
-);
+}: RootScreenProps<'PaymentDetail'>) => {
+  const { replaceScreen } = useScreenExit();
+
+  return (
+    <PaymentLoader paymentId={route.params.paymentId}>
+      {payment =>
+        isPaid(payment) ? (
+          <PaymentDetail payment={payment} />
+        ) : (
+          <ClosedView
+            payment={payment}
+            onRenewed={paymentId =>
+              replaceScreen('PaymentStatus', { paymentId })
+            }
+          />
+        )
+      }
+    </PaymentLoader>
+  );
+};
 
 const styles = StyleSheet.create({
   summary: {

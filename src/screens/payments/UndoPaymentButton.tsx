@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,10 +5,11 @@ import { Button, ConfirmationSheet, showToast } from '../../components';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useScreenExit } from '../../hooks/useScreenExit';
 
 export const UndoPaymentButton = ({ paymentId }: { paymentId: string }) => {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const { closeScreen } = useScreenExit();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -22,7 +22,7 @@ export const UndoPaymentButton = ({ paymentId }: { paymentId: string }) => {
   const undoPayment = async () => {
     if ((await undo.run()).ok) {
       showToast(t('payments.undo.done'));
-      goBack();
+      closeScreen();
     }
   };
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,12 +16,13 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useBusiness } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { FreePlanCard, ProPlanCard } from './PlanCards';
 import { SubscriptionActions } from './SubscriptionActions';
 
 const PurchaseActions = ({ hasPrice }: { hasPrice: boolean }) => {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const { closeScreen } = useScreenExit();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const purchase = useApiMutation(api =>
@@ -39,7 +39,7 @@ const PurchaseActions = ({ hasPrice }: { hasPrice: boolean }) => {
     const result = await request.run();
     if (result.ok && result.data.isPro) {
       showToast(t('plan.welcome'));
-      goBack();
+      closeScreen();
     } else if (result.ok) {
       showToast(t('plan.notFound'), { tone: 'error' });
     }

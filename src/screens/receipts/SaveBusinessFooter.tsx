@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import type { DraftForm } from '../../hooks/useDraftForm';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import type { Schemas } from '../../services/api/models';
 
 interface SaveBusinessFooterProps<Values extends FieldValues> {
@@ -20,7 +20,7 @@ export const SaveBusinessFooter = <Values extends FieldValues>({
   patch,
 }: SaveBusinessFooterProps<Values>) => {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const { closeScreen } = useScreenExit();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const save = useApiMutation(api => api.patch('/business', { body: patch }));
@@ -29,7 +29,7 @@ export const SaveBusinessFooter = <Values extends FieldValues>({
     if ((await save.run()).ok) {
       form.discardDraft();
       showToast(t('common.saved'));
-      goBack();
+      closeScreen();
     }
   });
 

@@ -17,6 +17,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useService } from '../../hooks/useRecords';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import { AddOnFields } from './AddOnFields';
 import { DeleteServiceButton } from './DeleteServiceButton';
@@ -28,10 +29,10 @@ import {
 } from './serviceFormValues';
 
 export const ServiceFormScreen = ({
-  navigation,
   route,
 }: RootScreenProps<'ServiceForm'>) => {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const { formatMoneyInput, parseMoney } = useFormatter();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
@@ -56,7 +57,7 @@ export const ServiceFormScreen = ({
 
   const closeForm = () => {
     form.discardDraft();
-    navigation.goBack();
+    closeScreen();
   };
 
   const saveService = form.handleSubmit(async values => {
