@@ -42,3 +42,8 @@ def normalize_email(text: str) -> str:
     except EmailNotValidError as error:
         raise InvalidInputError(ErrorCode.INVALID_EMAIL, f"email is invalid: {error}") from None
     return address.normalized.lower()
+
+
+def normalize_destination(text: str, country: str | None) -> str:
+    """Return the e-mail address or the phone number that a user signs in with."""
+    return normalize_email(text) if "@" in text else normalize_phone(text, country)

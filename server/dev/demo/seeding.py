@@ -2,13 +2,11 @@ from datetime import timedelta
 from random import Random
 
 import typer
-from sqlalchemy import select
 
 from dev.demo.businesses import create_demo_business
 from dev.demo.calendar import DemoCalendar
 from dev.demo.profiles import DEMO_PROFILES
-from vanward.auth.models import User
-from vanward.businesses.models import Business
+from vanward.auth.accounts import find_business
 from vanward.context import AppContext
 
 FUTURE_DURATION = timedelta(days=6)
@@ -19,8 +17,7 @@ def add_demo_data(context: AppContext) -> None:
     for profile in DEMO_PROFILES:
         generator = Random(profile.name)
         with context.session_factory.begin() as session:
-            query = select(Business).join(User).where(User.destination == profile.destination)
-            business = session.scalar(query)
+            business = find_business(session, profile.destination)
             history_duration = timedelta()
             if business is None:
                 typer.echo(f"Adding the demo business {profile.name} (first run only)")

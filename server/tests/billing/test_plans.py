@@ -1,6 +1,7 @@
 import pytest
 from typer.testing import CliRunner
 
+from dev.databases import replace_database_name
 from dev.fake_billing import DECLINED_PURCHASE_TOKEN, get_fake_billing
 from tests.support.owner import create_owner, read_json, sign_in
 from tests.support.payments import create_payment, enable_payouts, read_refusal
@@ -134,3 +135,11 @@ def test_set_plan_names_an_unknown_account(database_url):
 
     assert result.exit_code == 2
     assert "nobody@example.com" in result.output
+
+
+def test_set_plan_names_a_database_that_it_cannot_use(database_url):
+    missing_url = replace_database_name(database_url, "vanward_missing")
+
+    result = run_set_plan(missing_url, "sam@example.com", "pro")
+
+    assert "Cannot use the database at DATABASE_URL" in result.output

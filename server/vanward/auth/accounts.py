@@ -8,12 +8,16 @@ from vanward.businesses.models import Business
 from vanward.i18n.translation import Language
 
 
+def find_business(session: Session, destination: str) -> Business | None:
+    """Return the business of the user who signs in with the normalised `destination`."""
+    return session.scalar(select(Business).join(User).where(User.destination == destination))
+
+
 def get_or_create_business(
     session: Session, destination: str, language: Language, now: datetime
 ) -> Business:
     """Return the business of the user who signs in with `destination`, registering a new user."""
-    business = session.scalar(select(Business).join(User).where(User.destination == destination))
-    if business:
+    if business := find_business(session, destination):
         return business
 
     user = User(destination=destination, created_at=now)

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from pydantic import StringConstraints
 
-from vanward.contacts import normalize_email, normalize_phone
+from vanward.contacts import normalize_destination
 from vanward.i18n.translation import Language
 from vanward.schemas import ApiModel, ShortText
 
@@ -16,9 +16,7 @@ class CodeRequest(ApiModel):
     language: Language = Language.ENGLISH
 
     def normalize_destination(self) -> str:
-        if "@" in self.destination:
-            return normalize_email(self.destination)
-        return normalize_phone(self.destination, self.country)
+        return normalize_destination(self.destination, self.country)
 
 
 class CodeResponse(ApiModel):

@@ -1,15 +1,13 @@
 from typing import Annotated
 
 import typer
-from sqlalchemy import select
 
-from vanward.auth.models import User
+from vanward.auth.accounts import find_business
 from vanward.billing.plans import grant_plan
-from vanward.businesses.models import Business, Plan
-from vanward.contacts import normalize_email, normalize_phone
-from vanward.database import create_database_engine, create_session_factory
+from vanward.businesses.models import Plan
+from vanward.command_transactions import open_transaction
+from vanward.contacts import normalize_destination
 from vanward.errors import InvalidInputError
-from vanward.settings import DatabaseSettings, load_settings
 
 plan_commands = typer.Typer()
 
@@ -21,14 +19,12 @@ def set_plan(
 ) -> None:
     """Grant PLAN to the business of OWNER, without billing."""
     try:
-        destination = normalize_email(owner) if "@" in owner else normalize_phone(owner, None)
+        destination = normalize_destination(owner, country=None)
     except InvalidInputError as error:
         raise typer.BadParameter(error.message, param_hint="OWNER") from None
 
-    engine = create_database_engine(load_settings(DatabaseSettings).database_url)
-    with create_session_factory(engine).begin() as session:
-        query = select(Business).join(User).where(User.destination == destination)
-        business = session.scalar(query)
+    with open_transaction() as session:
+        business = find_business(session, destination)
         if business is None:
             raise typer.BadParameter(f"no account signs in with {destination}", param_hint="OWNER")
         grant_plan(session, business, plan)

@@ -1,42 +1,17 @@
 """The operator's commands for regions."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from pathlib import Path
 from typing import Annotated
 
 import typer
-from psycopg.errors import UndefinedTable
 from sqlalchemy import select
-from sqlalchemy.exc import OperationalError, ProgrammingError
-from sqlalchemy.orm import Session
 
-from vanward.database import create_database_engine
+from vanward.command_transactions import open_transaction
 from vanward.regions.errors import RegionImportError
 from vanward.regions.importing import RegionOptions, delete_region, import_region
 from vanward.regions.models import Region
-from vanward.settings import DatabaseSettings, load_settings
 
 region_commands = typer.Typer()
-
-
-@contextmanager
-def open_transaction() -> Iterator[Session]:
-    """Yield a session on DATABASE_URL that commits on success, or exit with the cause."""
-    engine = create_database_engine(load_settings(DatabaseSettings).database_url)
-    try:
-        with Session(engine) as session, session.begin():
-            yield session
-    except RegionImportError as error:
-        raise SystemExit(f"{error} Nothing was changed.") from None
-    except OperationalError as error:
-        raise SystemExit(f"Cannot use the database at DATABASE_URL: {error.orig}") from None
-    except ProgrammingError as error:
-        if isinstance(error.orig, UndefinedTable):
-            raise SystemExit("The database has no tables: run the `migrate` command.") from None
-        raise
-    finally:
-        engine.dispose()
 
 
 @region_commands.command("import-region")
@@ -47,8 +22,11 @@ def run_region_import(
     timezone: Annotated[str, typer.Option(help="An IANA time zone, such as America/Chicago.")],
 ) -> None:
     """Build addresses, roads and map tiles from FILE, replacing a region of the same name."""
-    with open_transaction() as session:
-        import_region(session, file, RegionOptions(name, country, timezone), typer.echo)
+    try:
+        with open_transaction() as session:
+            import_region(session, file, RegionOptions(name, country, timezone), typer.echo)
+    except RegionImportError as error:
+        raise SystemExit(f"{error} Nothing was changed.") from None
 
 
 @region_commands.command("list-regions")
