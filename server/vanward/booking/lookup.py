@@ -15,12 +15,8 @@ SERVICE_QUERY = BUSINESS_QUERY.add_columns(Service).outerjoin(
 )
 
 
-def is_accepting_bookings(business: Business) -> bool:
-    return business.is_pro and business.booking_enabled and business.base_address is not None
-
-
 def require_accepting_bookings(business: Business) -> None:
-    if not is_accepting_bookings(business):
+    if not business.is_accepting_bookings:
         raise ConflictError(ErrorCode.NOT_ACCEPTING_BOOKINGS, "the business has booking turned off")
 
 

@@ -9,7 +9,7 @@ from fastapi.responses import RedirectResponse
 
 from vanward.booking.calendar_file import render_calendar_file
 from vanward.booking.changes import get_booking, get_change_deadline, is_changeable
-from vanward.booking.lookup import get_business_by_slug, is_accepting_bookings
+from vanward.booking.lookup import get_business_by_slug
 from vanward.booking.schemas import MAX_NOTES_LENGTH
 from vanward.businesses.models import Business
 from vanward.businesses.tenancy import select_owned
@@ -18,7 +18,7 @@ from vanward.i18n.formatting import Formatter
 from vanward.i18n.translation import load_catalog
 from vanward.jobs.models import JobStatus
 from vanward.messaging.client_notifications import get_job_contact, list_job_recipients
-from vanward.messaging.job_messages import JobEvent, build_manage_url, describe_service
+from vanward.messaging.job_messages import JobEvent, build_manage_url
 from vanward.schemas import Id, ShortText
 from vanward.web.dependencies import Context, DatabaseSession
 from vanward.web.pages import negotiate_language, render_page
@@ -58,7 +58,7 @@ def show_booking_page(
 
     query = select_owned(Service, business).where(Service.active)
     services = session.scalars(query.order_by(Service.created_at, Service.name)).all()
-    if not (services and is_accepting_bookings(business)):
+    if not (services and business.is_accepting_bookings):
         return render_page(request, "booking/closed.html", business)
     return render_page(
         request,
@@ -88,13 +88,13 @@ def show_manage_page(
         "booking/manage.html",
         business,
         job=job,
-        service=describe_service(job),
+        service=job.service_description,
         last_event=last_event,
         channel=recipients[0].channel if recipients else None,
         is_over=job.status is JobStatus.COMPLETED or job.end <= now,
         is_changeable=is_changeable(business, job, now),
         change_deadline=get_change_deadline(business, job),
-        can_book_again=is_accepting_bookings(business),
+        can_book_again=business.is_accepting_bookings,
         script_data=build_script_data(request, business, now),
     )
 

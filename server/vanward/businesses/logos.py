@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from vanward.businesses.models import Business, Logo
 from vanward.database import generate_id
-from vanward.errors import ErrorCode, InvalidInputError
+from vanward.errors import ErrorCode, InvalidInputError, NotFoundError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
 MAX_UPLOAD_PIXELS = 64_000_000
@@ -33,6 +33,13 @@ def encode_logo(upload: BinaryIO) -> bytes:
     output = io.BytesIO()
     logo.save(output, "PNG", optimize=True)
     return output.getvalue()
+
+
+def get_logo_content(session: Session, logo_id: str) -> bytes:
+    logo = session.get(Logo, logo_id)
+    if logo is None:
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"Logo id={logo_id} does not exist")
+    return logo.content
 
 
 def remove_logo(session: Session, business: Business) -> None:

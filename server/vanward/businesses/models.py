@@ -96,6 +96,10 @@ class Business(Base):
         return self.plan is Plan.PRO and self.plan_status is not PlanStatus.CANCELED
 
     @property
+    def is_accepting_bookings(self) -> bool:
+        return self.is_pro and self.booking_enabled and self.base_address is not None
+
+    @property
     def zone(self) -> ZoneInfo:
         return ZoneInfo(self.timezone)
 

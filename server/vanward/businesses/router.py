@@ -3,13 +3,12 @@ from fastapi import Response, UploadFile
 from vanward.auth.dependencies import CurrentBusiness
 from vanward.businesses import logos, profile
 from vanward.businesses.locking import lock_business
-from vanward.businesses.models import Logo
 from vanward.businesses.schemas import BusinessPatch, BusinessResponse, build_business_response
-from vanward.errors import ErrorCode, NotFoundError
 from vanward.scheduling.availability import Availability
 from vanward.schemas import Id
 from vanward.web.dependencies import Context, DatabaseSession
 from vanward.web.routing import create_router
+from vanward.web.static_files import IMMUTABLE_CACHE_HEADERS
 
 router = create_router("business")
 
@@ -54,11 +53,8 @@ def delete_logo(
 
 @router.get("/logos/{logo_id}", response_class=Response)
 def get_logo(logo_id: Id, session: DatabaseSession) -> Response:
-    logo = session.get(Logo, logo_id)
-    if logo is None:
-        raise NotFoundError(ErrorCode.NOT_FOUND, f"Logo id={logo_id} does not exist")
-    headers = {"Cache-Control": "public, max-age=31536000, immutable"}
-    return Response(logo.content, media_type="image/png", headers=headers)
+    content = logos.get_logo_content(session, logo_id)
+    return Response(content, media_type="image/png", headers=IMMUTABLE_CACHE_HEADERS)
 
 
 @router.get("/availability")

@@ -2,13 +2,13 @@
 
 import re
 import secrets
-import unicodedata
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from vanward.businesses.models import BookingSlug, Business
 from vanward.errors import ConflictError, ErrorCode, InvalidInputError
+from vanward.text import remove_accents
 
 MIN_SLUG_LENGTH = 3
 MAX_SLUG_LENGTH = 40
@@ -21,9 +21,7 @@ RESERVED_SLUGS = frozenset(
 
 def normalize_slug(text: str) -> str:
     """Lower the case, remove accents and join words with hyphens."""
-    decomposed_text = unicodedata.normalize("NFKD", text).lower()
-    words = "".join(char for char in decomposed_text if not unicodedata.combining(char)).split()
-    return "-".join(words)
+    return "-".join(remove_accents(text).lower().split())
 
 
 def claim_slug(session: Session, business: Business, slug: str) -> bool:

@@ -108,6 +108,11 @@ class Job(SyncedRow):
     paid_cents: Mapped[int] = mapped_column(BigInteger, default=0)
 
     @property
+    def service_description(self) -> str:
+        """The service and its add-ons, such as "Full detail + SUV"."""
+        return " + ".join([self.service_name, *(add_on.name for add_on in self.add_ons)])
+
+    @property
     def tax_cents(self) -> int:
         return calculate_tax(self.price_cents, self.tax_rate_percent, self.tax_mode)
 

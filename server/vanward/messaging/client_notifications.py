@@ -68,10 +68,6 @@ def notify_client(
         enqueue_message(session, business.id, key, recipient, content, context.clock())
 
 
-def notify_job_moved(session: Session, context: AppContext, business: Business, job: Job) -> None:
-    notify_client(session, context, business, job, JobEvent.MOVED)
-
-
 def notify_job_edit(
     session: Session,
     context: AppContext,
@@ -93,4 +89,4 @@ def notify_job_edit(
     elif is_status_changed and job.status is JobStatus.CANCELED:
         notify_client(session, context, business, job, JobEvent.CANCELED)
     elif is_moved and job.status is not JobStatus.CANCELED:
-        notify_job_moved(session, context, business, job)
+        notify_client(session, context, business, job, JobEvent.MOVED)

@@ -23,10 +23,6 @@ def build_manage_url(public_url: str, job: Job) -> str:
     return f"{public_url}/m/{job.manage_token}"
 
 
-def describe_service(job: Job) -> str:
-    return " + ".join([job.service_name, *(add_on.name for add_on in job.add_ons)])
-
-
 def build_job_message(
     event: JobEvent,
     job: Job,
@@ -62,7 +58,7 @@ def build_job_message(
         # Only the arrival time is missing from the title and the table.
         summary=summary if event is JobEvent.ON_MY_WAY else None,
         job=job,
-        service=describe_service(job),
+        service=job.service_description,
         manage_url=manage_url,
     )
     return MessageContent(subject, "\n\n".join(sentences), html)

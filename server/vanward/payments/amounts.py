@@ -55,5 +55,4 @@ def itemize_job(payment: Payment, job: Job, earlier_payments: Sequence[Payment])
     balance_cents = job.total_cents - sum(earlier.amount_cents for earlier in earlier_payments)
     remaining_tax_cents = job.tax_cents - sum(earlier.tax_cents for earlier in earlier_payments)
     is_last = payment.amount_cents == balance_cents and 0 <= remaining_tax_cents <= balance_cents
-    name = " + ".join([job.service_name, *(item.name for item in add_on_items)])
-    itemize_amount(payment, name, remaining_tax_cents if is_last else None)
+    itemize_amount(payment, job.service_description, remaining_tax_cents if is_last else None)

@@ -11,13 +11,14 @@ from vanward.businesses.tenancy import get_owned, select_owned
 from vanward.clock import get_day_start
 from vanward.payments.models import Payment
 from vanward.payments.schemas import EarningsDay, PaymentQuery
+from vanward.scheduling.schedule import list_days
 
 
 def list_daily_earnings(
     session: Session, business: Business, first_day: date, last_day: date
 ) -> list[EarningsDay]:
     """Return every day of the range. A refund counts on the day when it was made."""
-    days = [first_day + timedelta(days=index) for index in range((last_day - first_day).days + 2)]
+    days = list_days(first_day, last_day + timedelta(days=1))
     day_starts = [get_day_start(day, business.zone) for day in days]
     # The boundaries come from Python, because PostgreSQL's time zone data may be older.
     day_number = func.width_bucket(

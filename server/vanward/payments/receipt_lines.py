@@ -1,7 +1,5 @@
 """The labelled amounts that the payment page, the receipt page and the receipt e-mail list."""
 
-from babel.numbers import format_percent
-
 from vanward.i18n.formatting import Formatter
 from vanward.money import TaxMode
 from vanward.payments.models import Payment, PaymentMethod
@@ -46,8 +44,7 @@ def list_refund_lines(payment: Payment, formatter: Formatter) -> list[Line]:
 
 
 def get_tax_label(payment: Payment, formatter: Formatter) -> str:
-    ratio = (payment.tax_rate_percent / 100).normalize()
-    rate = format_percent(ratio, locale=formatter.locale, decimal_quantization=False)
+    rate = formatter.format_percent(payment.tax_rate_percent)
     is_added = payment.tax_mode is TaxMode.ADDED
     key = "payments.taxLabel" if is_added else "payments.includedTaxLabel"
     return formatter.translate(key, rate=rate)

@@ -8,7 +8,7 @@ from babel import Locale
 from babel.numbers import format_decimal, get_currency_precision, get_group_symbol
 
 from vanward.errors import ErrorCode, InvalidInputError
-from vanward.money import round_half_up
+from vanward.money import convert_to_major_units, round_half_up
 
 TIP_PERCENTS = (0, 10, 15, 20)
 
@@ -19,9 +19,8 @@ def calculate_tip(amount_cents: int, percent: int) -> int:
 
 def format_amount(amount_cents: int, currency: str, locale: Locale) -> str:
     """Return the text that parse_amount() reads as `amount_cents`."""
-    decimal_count = get_currency_precision(currency)
-    amount = Decimal(amount_cents).scaleb(-decimal_count)
-    return format_decimal(amount, "0.00" if decimal_count else "0", locale)
+    pattern = "0.00" if get_currency_precision(currency) else "0"
+    return format_decimal(convert_to_major_units(amount_cents, currency), pattern, locale)
 
 
 def parse_amount(text: str, currency: str, locale: Locale) -> int:

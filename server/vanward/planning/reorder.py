@@ -14,7 +14,8 @@ from vanward.jobs.models import Job, JobStatus
 from vanward.jobs.patching import Changes, resolve_move
 from vanward.jobs.schedule_change import ScheduleChange, build_stop, create_travel_times
 from vanward.jobs.schedule_queries import list_jobs, load_schedule
-from vanward.messaging.client_notifications import notify_job_moved
+from vanward.messaging.client_notifications import notify_client
+from vanward.messaging.job_messages import JobEvent
 from vanward.planning.schemas import Move, ReorderProposal, ReorderRequest
 from vanward.scheduling.reordering import DayPlanner
 from vanward.scheduling.working_hours import list_windows
@@ -97,5 +98,5 @@ def apply_order(
     apply_edits(session, business, travel, changes_by_job, allow_conflict=False)
     if body.notify_clients:
         for job in changes_by_job:
-            notify_job_moved(session, context, business, job)
+            notify_client(session, context, business, job, JobEvent.MOVED)
     return list(changes_by_job)

@@ -5,8 +5,7 @@ import io
 from fastapi import Response
 from PIL import Image
 
-from vanward.businesses.models import Logo
-from vanward.errors import ErrorCode, NotFoundError
+from vanward.businesses.logos import get_logo_content
 from vanward.schemas import Id
 from vanward.web.dependencies import DatabaseSession
 from vanward.web.routing import create_router
@@ -20,11 +19,8 @@ router = create_router("business")
 
 @router.get("/logos/{logo_id}/thumbnail", response_class=Response)
 def get_logo_thumbnail(logo_id: Id, session: DatabaseSession) -> Response:
-    logo = session.get(Logo, logo_id)
-    if logo is None:
-        raise NotFoundError(ErrorCode.NOT_FOUND, f"Logo id={logo_id} does not exist")
     output = io.BytesIO()
-    with Image.open(io.BytesIO(logo.content)) as image:
+    with Image.open(io.BytesIO(get_logo_content(session, logo_id))) as image:
         image.thumbnail(THUMBNAIL_SIZE)
         image.save(output, "WEBP")
     return Response(output.getvalue(), media_type="image/webp", headers=IMMUTABLE_CACHE_HEADERS)

@@ -1,13 +1,13 @@
 """Maps the English or Spanish headers of a client list to fields, by name and not by position."""
 
 import re
-import unicodedata
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
 
 from vanward.clients.importing.schemas import ImportSource
+from vanward.text import remove_accents
 
 
 class Field(Enum):
@@ -126,11 +126,7 @@ SOURCE_MARKERS = (
 
 def normalize_header(header: str) -> str:
     """Return `header` as unaccented lower-case words: "Client's E-mail #2" becomes "email 2"."""
-    decomposed_header = unicodedata.normalize("NFKD", header)
-    unaccented_header = "".join(
-        char for char in decomposed_header if not unicodedata.combining(char)
-    )
-    text = " ".join(re.findall(r"[^\W\d_]+|\d+", unaccented_header.casefold()))
+    text = " ".join(re.findall(r"[^\W\d_]+|\d+", remove_accents(header).casefold()))
     text = re.sub(r"\be mail", "email", text)
     return HEADER_ALIASES.get(text) or " ".join(OPTIONAL_WORD_PATTERN.sub("", text).split())
 

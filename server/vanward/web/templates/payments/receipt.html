@@ -40,7 +40,7 @@
   <p class="secondary centered multiline">{{ receipt_footer }}</p>
   {% endif %}
 </section>
-{% if business.is_pro and business.booking_enabled and business.slug %}
+{% if business.is_accepting_bookings and business.slug %}
 <a class="button" href="/b/{{ business.slug }}">{{ icon('calendar-plus') }}{{ t('payments.bookAgain') }}</a>
 {% endif %}
 <button class="button button-tonal" id="print" type="button">{{ icon('printer-outline') }}{{ t('payments.print') }}</button>
