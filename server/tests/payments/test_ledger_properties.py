@@ -78,7 +78,7 @@ class LedgerMachine(RuleBasedStateMachine):
             send_notice(self.owner, charge)
 
     @rule(charge=charges, cents=st.sampled_from([1000, 9000, 18000]))
-    def refund(self, charge, cents):
+    def refund_charge(self, charge, cents):
         self.save_report(charge)
         assert post_action(self.owner, charge, "refunds", amountCents=cents).status_code < 500
 

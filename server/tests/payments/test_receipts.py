@@ -60,7 +60,7 @@ def test_a_refused_text_without_an_email_address_shows_as_failed(app, fakes, own
 
 
 @pytest.mark.parametrize(("channel", "phone"), [(Channel.SMS, CLIENT_PHONE), (Channel.EMAIL, None)])
-def test_a_receipt_waits_out_an_outage(app, fakes, clock, owner, channel, phone):
+def test_a_receipt_is_sent_after_an_outage(app, fakes, clock, owner, channel, phone):
     fakes.message_log.errors_by_channel[channel] = DeliveryError()
     payment = create_client_payment(owner, phoneE164=phone, email=CLIENT_EMAIL)
     deliver_messages(app)

@@ -43,7 +43,7 @@ def test_polling_finds_a_payment_whose_notice_was_lost(context, owner, job):
     assert owner.get_job(job)["paymentState"] == "paid"
 
 
-def test_a_poll_without_news_makes_no_revision(context, owner):
+def test_a_poll_without_a_change_makes_no_revision(context, owner):
     create_payment(owner)
     revision = read_json(owner.get("/sync"))["revision"]
 

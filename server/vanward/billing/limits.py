@@ -28,7 +28,7 @@ def require_pro_plan(business: Business, feature: Literal["booking", "branding"]
 
 
 def enforce_job_limit(session: Session, business: Business, starts: Iterable[datetime]) -> None:
-    """Refuse new jobs at `starts` if a calendar month has no room for them."""
+    """Refuse new jobs at `starts` if a calendar month would exceed FREE_JOBS_PER_MONTH."""
     if business.is_pro:
         return
     months = Counter(start.astimezone(business.zone).date().replace(day=1) for start in starts)
@@ -53,7 +53,7 @@ def count_month_jobs(session: Session, business: Business, first_day: date) -> i
 
 
 def enforce_service_limit(session: Session, business: Business) -> None:
-    """Refuse one more active service if the plan has no room for it."""
+    """Refuse one more active service if the free plan would exceed FREE_SERVICE_COUNT."""
     if business.is_pro:
         return
     service_count = session.scalars(

@@ -1,4 +1,4 @@
-"""The one place where queries are filtered by business."""
+"""Filters queries by business."""
 
 from typing import ClassVar, TypeVar
 

@@ -77,7 +77,7 @@ def notify_job_edit(
     is_status_changed: bool,
     is_moved: bool,
 ) -> None:
-    """Report what `patch` did to `job`. An edit made offline can arrive too late to be news."""
+    """Report what `patch` did to `job`. An outdated edit that was made offline is not reported."""
     now = context.clock()
     if is_status_changed and job.status is JobStatus.EN_ROUTE:
         travel_time = (job.travel_from_prev_min or 0) * MINUTE

@@ -31,7 +31,7 @@ def build_job_message(
     public_url: str,
     **params: str,
 ) -> MessageContent:
-    """An SMS repeats nothing that a visitor typed, so it cannot carry a stranger's text."""
+    """An SMS contains no visitor input, so the booking form cannot be used to send spam."""
     params |= {
         "business": formatter.business.name,
         "service": job.service_name,

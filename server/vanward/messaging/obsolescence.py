@@ -28,7 +28,7 @@ def is_obsolete(session: Session, message: OutboxMessage, now: datetime) -> bool
 
 
 def is_superseded(session: Session, message: OutboxMessage) -> bool:
-    """Tell whether a later message about the time of the same job has been queued."""
+    """Return whether a later message about the time of the same job has been queued."""
     key_parts = message.id.split(":")
     if key_parts[0] not in SCHEDULE_EVENTS:
         return False

@@ -61,7 +61,7 @@ def queue_zone_reminders(context: AppContext, zone: ZoneInfo, local_now: datetim
 
 
 def is_obsolete_reminder(session: Session, message: OutboxMessage, now: datetime) -> bool:
-    """Tell whether the job was moved, canceled, deleted or due while the message was queued."""
+    """Return whether the job was moved, canceled, deleted or due while the message was queued."""
     if not message.id.startswith(KEY_PREFIX):
         return False
     is_job_current = exists().where(

@@ -116,7 +116,7 @@ def get_message_payment(session: Session, message: OutboxMessage) -> Payment:
 
 
 def is_obsolete_link(session: Session, message: OutboxMessage, now: datetime) -> bool:
-    """Tell whether `message` carries the link of a charge that can no longer be paid."""
+    """Return whether `message` carries the link of a charge that can no longer be paid."""
     if not message.id.startswith(MESSAGE_ID_PREFIX):
         return False
     payment = get_message_payment(session, message)

@@ -59,7 +59,7 @@ def propose_order(
     moved_stops = [
         stop for stop in planner.assign_starts(order) if stop.start != previous_starts[stop.id]
     ]
-    # The planner sees one day, and a job on a neighbouring day can still be in the way.
+    # The planner sees one day, and a job on a neighbouring day can still conflict.
     if ScheduleChange(schedule, [day], travel, moved_stops, moved_stops).list_conflicts():
         return current_order
     return ReorderProposal(

@@ -25,7 +25,7 @@ class AlreadyProcessedError(Exception):
 def claim_idempotency_key(
     session: Session, request: Request, business_id: str, now: datetime
 ) -> None:
-    """Raise AlreadyProcessedError for a used key. Concurrent requests with one key take turns."""
+    """Raise AlreadyProcessedError for a used key. Requests with one key are serialised."""
     key = request.headers.get("Idempotency-Key")
     if not key or request.method == "GET":
         return

@@ -40,7 +40,7 @@ class ClientIndex:
 
 
 def is_compatible(client: Client, candidate: Candidate) -> bool:
-    """Tell whether nothing distinguishes two clients of the same name."""
+    """Return whether nothing distinguishes two clients of the same name."""
     if client.address and candidate.address:
         return client.address.text == candidate.address.text
     return not client.notes or candidate.notes in client.notes

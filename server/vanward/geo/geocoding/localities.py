@@ -108,7 +108,7 @@ class LocalityIndex:
         return tag_points + [locality.point for locality in self.list_localities(keys)]
 
     def compare_locality(self, typed: TypedLocality, street: Street, point: Point) -> LocalityMatch:
-        """Tell whether `point` on `street` is in the town or postcode that the user typed."""
+        """Return whether `point` on `street` is in the town or postcode that the user typed."""
         keys = typed.keys
         if not keys:
             return compare_unknown_locality(typed.words, street)
