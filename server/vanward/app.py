@@ -1,4 +1,5 @@
 import asyncio
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -39,6 +40,8 @@ logger = logging.getLogger(__name__)
 @asynccontextmanager
 async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    # A full collection would scan every imported module, pausing all requests for over 100 ms.
+    gc.freeze()
     scheduler = create_scheduler(context)
     scheduler.start()
     listener = asyncio.create_task(app.state.broadcaster.listen(context.engine.url))

@@ -7,6 +7,7 @@ from datetime import datetime
 from typing import Any, ClassVar, Generic, TypeVar
 
 from pydantic import TypeAdapter
+from pydantic_core import from_json
 from sqlalchemy import (
     DateTime,
     Dialect,
@@ -82,6 +83,8 @@ def create_database_engine(database_url: str, pool_size: int = 5, max_overflow: 
         pool_size=pool_size,
         max_overflow=max_overflow,
         pool_use_lifo=True,
+        # Several times as fast as json.loads, and every job has two JSONB columns.
+        json_deserializer=from_json,
         # Parameters hold contact details, which must not reach the logs through exceptions.
         hide_parameters=True,
         connect_args={

@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from vanward.businesses.locking import lock_business
@@ -11,6 +12,15 @@ from vanward.contacts import normalize_email, normalize_phone
 from vanward.errors import ConflictError, ErrorCode
 from vanward.jobs.models import Job
 from vanward.payments.models import Payment
+
+OLDEST_CLIENT_QUERY = (
+    select(Client)
+    .where(Client.business_id == bindparam("business_id"))
+    .order_by(Client.created_at, Client.id)
+    .limit(1)
+)
+PHONE_QUERY = OLDEST_CLIENT_QUERY.where(Client.phone_e164 == bindparam("contact"))
+EMAIL_QUERY = OLDEST_CLIENT_QUERY.where(Client.email == bindparam("contact"))
 
 
 def create_client(
@@ -92,9 +102,9 @@ def find_client_by_contact(
     session: Session, business: Business, phone: str | None, email: str | None
 ) -> Client | None:
     """Return the oldest client with the normalised `phone`, or else with the normalised `email`."""
-    query = select_owned(Client, business).order_by(Client.created_at, Client.id).limit(1)
-    for column, value in ((Client.phone_e164, phone), (Client.email, email)):
-        if value and (client := session.scalar(query.where(column == value))):
+    for query, contact in ((PHONE_QUERY, phone), (EMAIL_QUERY, email)):
+        parameters = {"business_id": business.id, "contact": contact}
+        if contact and (client := session.scalar(query, parameters)):
             return client
     return None
 

@@ -8,7 +8,6 @@ from sqlalchemy import Float, bindparam, false, null, select, true
 from sqlalchemy.orm import Session
 
 from vanward.businesses.models import Business
-from vanward.businesses.tenancy import select_owned
 from vanward.clock import get_date_range_bounds
 from vanward.errors import ConflictError, ErrorCode
 from vanward.geo.travel import Point
@@ -52,6 +51,17 @@ SCHEDULE_QUERY = (
     )
 )
 
+JOBS_QUERY = (
+    select(Job)
+    .where(
+        Job.business_id == bindparam("business_id"),
+        Job.start >= bindparam("earliest_start"),
+        Job.start < bindparam("range_end"),
+        Job.end > bindparam("range_start"),
+    )
+    .order_by(Job.start, Job.id)
+)
+
 
 def get_base_point(business: Business) -> Point:
     if business.base_address is None:
@@ -83,14 +93,10 @@ def load_schedule(session: Session, business: Business, days: Collection[date]) 
 def list_jobs(session: Session, business: Business, first_day: date, last_day: date) -> list[Job]:
     """Return the jobs that overlap `first_day` through `last_day`, canceled ones included."""
     range_start, range_end = get_date_range_bounds(first_day, last_day, business.zone)
-    return list(
-        session.scalars(
-            select_owned(Job, business)
-            .where(
-                Job.start >= range_start - MAX_JOB_DURATION,
-                Job.start < range_end,
-                Job.end > range_start,
-            )
-            .order_by(Job.start, Job.id)
-        )
-    )
+    parameters = {
+        "business_id": business.id,
+        "earliest_start": range_start - MAX_JOB_DURATION,
+        "range_start": range_start,
+        "range_end": range_end,
+    }
+    return list(session.scalars(JOBS_QUERY, parameters))

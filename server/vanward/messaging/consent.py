@@ -3,7 +3,7 @@
 import re
 from datetime import datetime
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -16,6 +16,8 @@ STOP_KEYWORDS = frozenset(
     | {"alto", "baja", "parar", "cancelar"}
 )
 START_KEYWORDS = frozenset({"start", "unstop", "alta"})
+
+OPT_OUT_QUERY = select(exists().where(SmsOptOut.phone_e164 == bindparam("phone_e164")))
 
 
 def apply_reply(session: Session, phone_e164: str, text: str, now: datetime) -> None:
@@ -31,7 +33,7 @@ def apply_reply(session: Session, phone_e164: str, text: str, now: datetime) -> 
 
 
 def has_opted_out(session: Session, phone_e164: str) -> bool:
-    return session.get(SmsOptOut, phone_e164) is not None
+    return session.scalars(OPT_OUT_QUERY, {"phone_e164": phone_e164}).one()
 
 
 def choose_client_recipient(

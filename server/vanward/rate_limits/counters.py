@@ -4,13 +4,35 @@ import math
 from datetime import timedelta
 from enum import StrEnum
 
-from sqlalchemy import case, delete
+from sqlalchemy import bindparam, case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from vanward.context import AppContext
 from vanward.errors import ErrorCode, RateLimitedError
 from vanward.rate_limits.models import RateLimitCounter
+
+IS_WINDOW_OPEN = RateLimitCounter.expires_at > bindparam("now")
+# Prebuilt, because building it takes longer than running it, twice in each slot request.
+COUNT_STATEMENT = (
+    insert(RateLimitCounter)
+    .values(
+        limit_name=bindparam("name"),
+        subject=bindparam("key"),
+        use_count=1,
+        expires_at=bindparam("window_end"),
+    )
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.limit_name, RateLimitCounter.subject],
+        set_={
+            "use_count": case((IS_WINDOW_OPEN, RateLimitCounter.use_count + 1), else_=1),
+            "expires_at": case(
+                (IS_WINDOW_OPEN, RateLimitCounter.expires_at), else_=bindparam("window_end")
+            ),
+        },
+    )
+    .returning(RateLimitCounter.use_count, RateLimitCounter.expires_at)
+)
 
 
 class RateLimit(StrEnum):
@@ -44,21 +66,8 @@ def enforce_rate_limit(
         return False
 
     now = context.clock()
-    is_current = RateLimitCounter.expires_at > now
-    use_count, expires_at = session.execute(
-        insert(RateLimitCounter)
-        .values(limit_name=limit, subject=subject, use_count=1, expires_at=now + limit.window)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.limit_name, RateLimitCounter.subject],
-            set_={
-                "use_count": case((is_current, RateLimitCounter.use_count + 1), else_=1),
-                "expires_at": case(
-                    (is_current, RateLimitCounter.expires_at), else_=now + limit.window
-                ),
-            },
-        )
-        .returning(RateLimitCounter.use_count, RateLimitCounter.expires_at)
-    ).one()
+    parameters = {"name": limit, "key": subject, "now": now, "window_end": now + limit.window}
+    use_count, expires_at = session.connection().execute(COUNT_STATEMENT, parameters).one()
     if use_count > max_use_count:
         raise RateLimitedError(
             ErrorCode.RATE_LIMITED,
