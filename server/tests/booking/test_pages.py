@@ -84,3 +84,12 @@ def test_the_address_search_needs_no_sign_in(visitor, context, neubrandenburg):
     response = visitor.get(f"/public/{visitor.slug}/addresses", params={"query": "Steinstraße 5"})
 
     assert read_json(response)["items"][0]["text"] == "Steinstraße 5"
+
+
+def test_a_business_in_utc_has_its_zone_named(owner, visitor):
+    owner.update_business(timezone="UTC")
+
+    page = visitor.get(get_manage_path(visitor.book("10:00")))
+
+    assert "UTC" in page.text
+    assert "Unknown Region" not in page.text

@@ -5,12 +5,15 @@ from tests.support.stand_ins import format_instant
 
 CONSTANT_VALUES = build_address(2) | {
     "X-Kannel-From": CLIENT_PHONE,
+    "allowConflict": True,
+    "allowDuplicate": True,
     "amountCents": 5000,
     "body": "STOP",
     "code": "123456",
     "date": THURSDAY,
     "destination": "sample@example.com",
     "durationMin": 60,
+    "email": "sample@example.com",
     "end": format_instant("16:00", THURSDAY),
     "everyWeeks": 1,
     "file": b"Name\nPriya\n",

@@ -55,7 +55,8 @@ class Formatter:
 
     def format_zone_name(self) -> str:
         """Return a name that holds all year, such as "Eastern Time"."""
-        return dates.get_timezone_name(self.zone, locale=self.locale)
+        # Only a fixed zone, such as UTC, has a name without a date. Babel knows no name for it.
+        return self.zone.tzname(None) or dates.get_timezone_name(self.zone, locale=self.locale)
 
     def format_duration(self, total_minutes: int) -> str:
         hours, minutes = divmod(total_minutes, 60)
