@@ -1,10 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import {
-  useContext,
-  type PropsWithChildren,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -14,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScrolling } from '../hooks/useFocusedInputScrolling';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { createThemedStyles, spacing } from '../theme';
 import { PullToRefresh } from './PullToRefresh';
@@ -31,7 +27,6 @@ interface ScreenProps {
   isFullBleed?: boolean;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
 }
 
 export const Screen = ({
@@ -42,13 +37,13 @@ export const Screen = ({
   isFullBleed = false,
   onRefresh,
   contentStyle,
-  scrollRef,
   children,
 }: PropsWithChildren<ScreenProps>) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const inputScrollingProps = useFocusedInputScrolling();
   const bottomInset = isAboveTabBar || isKeyboardVisible ? 0 : insets.bottom;
 
   return (
@@ -59,7 +54,7 @@ export const Screen = ({
       <View style={styles.body}>
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
+            {...inputScrollingProps}
             keyboardShouldPersistTaps="handled"
             refreshControl={
               onRefresh && <PullToRefresh onRefresh={onRefresh} />
