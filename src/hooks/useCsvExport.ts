@@ -6,6 +6,9 @@ import { useApiMutation } from './useApiMutation';
 import { useDeviceServices } from './useDeviceServices';
 import { useErrorMessage } from './useErrorMessage';
 
+/** Years of rows take longer than the usual request timeout on a slow connection. */
+export const EXPORT_TIMEOUT_MS = 120_000;
+
 /** Downloads a CSV file and lets the user save or share it. A failure is shown as a toast. */
 export const useCsvExport = (
   fileName: string,

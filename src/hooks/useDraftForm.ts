@@ -14,6 +14,7 @@ import {
   draftInterrupted,
 } from '../store/draftsSlice';
 import { useAppStore } from '../store/hooks';
+import { copyJson, isJsonEqual } from '../utils/json';
 
 type DraftFormOptions<Values extends FieldValues> = Omit<
   UseFormProps<Values>,
@@ -26,16 +27,11 @@ export type DraftForm<Values extends FieldValues> = UseFormReturn<Values> & {
   isDraftRestored: boolean;
 };
 
-/** The store freezes its state and react-hook-form mutates its values, so they share none. */
-const copyJson = <Value>(value: Value): Value =>
-  JSON.parse(JSON.stringify(value));
-
 /** A draft holds only the edited fields, so that it never hides newer values of the others. */
 const pickChangedFields = (values: FieldValues, initial: FieldValues) =>
   Object.fromEntries(
     Object.entries(values).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initial[name]),
+      ([name, value]) => !isJsonEqual(value, initial[name]),
     ),
   );
 
@@ -72,6 +68,7 @@ export const useDraftForm = <Values extends FieldValues>(
   const store = useAppStore();
   const [draft] = useState(() => store.getState().drafts.valuesByKey[key]);
   const initialValues = useRef<FieldValues>(options.defaultValues);
+  // The store freezes its state and react-hook-form mutates its values, so they share none.
   const form = useForm<Values>({
     ...options,
     defaultValues: { ...options.defaultValues, ...copyJson(draft ?? {}) },

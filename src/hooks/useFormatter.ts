@@ -4,14 +4,12 @@ import { useMemo } from 'react';
 import { useAppSelector } from '../store/hooks';
 import { selectBusiness } from '../store/recordSelectors';
 import { createFormatter, type Formatter } from '../utils/formatter';
+import { isJsonEqual } from '../utils/json';
 import { useDeviceServices } from './useDeviceServices';
 import { useLanguage } from './usePreferences';
 
 /** Intl formats are slow to construct, so all components share one formatter. */
-const getSharedFormatter = lruMemoize(
-  createFormatter,
-  (a, b) => JSON.stringify(a) === JSON.stringify(b),
-);
+const getSharedFormatter = lruMemoize(createFormatter, isJsonEqual);
 
 /** Formats in the business's time zone and currency, by the phone's regional settings. */
 export const useFormatter = (): Formatter => {

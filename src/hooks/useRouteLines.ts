@@ -4,6 +4,7 @@ import type { MapLine } from '../components/map/mapScene';
 import type { ApiClient } from '../services/api/apiClient';
 import { catchApiError } from '../services/api/errors';
 import type { Coordinates } from '../services/deviceServices';
+import { isSamePoint } from '../utils/scheduling';
 import { useApi } from './useApi';
 import { useIsOnline } from './useIsOnline';
 
@@ -20,7 +21,7 @@ const getLegKey = (leg: Leg) => Object.values(leg).join();
 const listLegs = (stops: Coordinates[]): Leg[] =>
   stops.flatMap((to, index) => {
     const from = stops[index - 1];
-    return from && (from.lat !== to.lat || from.lng !== to.lng)
+    return from && !isSamePoint(from, to)
       ? [{ fromLat: from.lat, fromLng: from.lng, toLat: to.lat, toLng: to.lng }]
       : [];
   });

@@ -3,6 +3,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import type { ApiFailure } from '../services/api/errors';
 import type { JobCreate, JobPatch, SeriesScope } from '../services/api/models';
+import { copyJson } from '../utils/json';
 import { toIsoString } from '../utils/time';
 import { selectJobsById } from './jobSelectors';
 import {
@@ -42,7 +43,7 @@ const submitChange =
     const key = nanoid();
     const mutation: Mutation = {
       // The store freezes its state, and the caller's form may still mutate these objects.
-      ...(JSON.parse(JSON.stringify(change)) as JobChange),
+      ...copyJson(change),
       key,
       summary: summarizeJob(getState(), change),
       status: 'pending',

@@ -14,6 +14,7 @@ import type {
   SyncResponse,
   TimeBlock,
 } from '../services/api/models';
+import { isJsonEqual } from '../utils/json';
 import { accountLoaded } from './accountLoaded';
 
 export interface Row {
@@ -84,7 +85,7 @@ const updateTable = <TableRow extends Row>(
 
 /** Keeps the identity of an unchanged value, so that the screens that read it do not render. */
 const keepIfEqual = <Value>(previous: Value, next: Value): Value =>
-  JSON.stringify(previous) === JSON.stringify(next) ? previous : next;
+  isJsonEqual(previous, next) ? previous : next;
 
 const applyChanges = (
   state: RecordsState,

@@ -3,6 +3,8 @@ import moment from 'moment-timezone';
 
 import { DAY_MS } from './time';
 
+export const DAYS_PER_WEEK = 7;
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 // From the Unicode CLDR. In other countries the week starts on Monday.

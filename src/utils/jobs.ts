@@ -1,5 +1,7 @@
-import type { Job } from '../services/api/models';
+import type { Job, SeriesScope } from '../services/api/models';
 import { toMilliseconds } from './time';
+
+export const SERIES_SCOPES: SeriesScope[] = ['this', 'this_and_later'];
 
 export const getBalanceCents = (job: Job): number =>
   Math.max(job.totalCents - job.paidCents, 0);

@@ -4,6 +4,9 @@ import moment from 'moment-timezone';
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+export const MIDNIGHT = '00:00';
+export const END_OF_DAY = '24:00';
+
 /** An ISO 8601 string with an offset, or milliseconds since the Unix epoch. */
 export type Instant = string | number;
 
@@ -41,7 +44,7 @@ export const getZonedInstant = (
 ): string | null => {
   const wallClock = `${date}T${clockTime}`;
   const instant = moment.tz(wallClock, timezone).valueOf();
-  const isEndOfDay = clockTime === '24:00';
+  const isEndOfDay = clockTime === END_OF_DAY;
   return isEndOfDay || getWallClock(instant, timezone) === wallClock
     ? toIsoString(instant)
     : null;

@@ -18,9 +18,8 @@ import {
   QrCode,
   Screen,
   ScreenHeader,
-  showToast,
 } from '../../components';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   useAvailability,
@@ -85,12 +84,11 @@ const UpgradeContent = () => {
 
 const LinkContent = ({ url, slug }: { url: string; slug: string }) => {
   const { t } = useTranslation();
-  const { externalApps } = useDeviceServices();
+  const externalApps = useExternalApps();
   const { width } = useWindowDimensions();
   const business = useBusiness();
   const isOnline = useIsOnline();
   const [isRenaming, setIsRenaming] = useState(false);
-  const showFailure = () => showToast(t('errors.general'), { tone: 'error' });
 
   return (
     <Screen
@@ -102,13 +100,13 @@ const LinkContent = ({ url, slug }: { url: string; slug: string }) => {
             icon="eye-outline"
             label={t('bookingLink.preview')}
             isDisabled={!isOnline}
-            onPress={() => externalApps.openUrl(url).catch(showFailure)}
+            onPress={() => externalApps.openUrl(url)}
           />
           <Button
             icon="share-variant"
             label={t('common.share')}
             isDisabled={!isOnline}
-            onPress={() => externalApps.shareText(url).catch(showFailure)}
+            onPress={() => externalApps.shareText(url)}
           />
         </Columns>
       }

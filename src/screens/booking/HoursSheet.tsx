@@ -15,18 +15,16 @@ import {
 } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
+import { END_OF_DAY, MIDNIGHT } from '../../utils/time';
 import type { AvailabilityEditor } from './useAvailabilityEditor';
 import {
   appendWindow,
-  END_OF_DAY,
   findWindowError,
   listWeekdays,
   MAX_WINDOWS_PER_DAY,
   setDayHours,
   type Hours,
 } from './weeklyHours';
-
-const MIDNIGHT = '00:00';
 
 interface WindowFieldsProps {
   hours: Hours;

@@ -1,10 +1,10 @@
 /** Edits of the weekly hours. `HH:mm` times compare correctly as text. */
 import type { Schemas } from '../../services/api/models';
+import { END_OF_DAY } from '../../utils/time';
 
 type WeeklyWindow = Schemas['WeeklyWindow'];
 export type Hours = Pick<WeeklyWindow, 'start' | 'end'>;
 
-export const END_OF_DAY = '24:00';
 /** The server accepts 70 windows a week. */
 export const MAX_WINDOWS_PER_DAY = 10;
 const DEFAULT_HOURS: Hours = { start: '09:00', end: '17:00' };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AddressField,
   Button,
+  DraftBanner,
   ErrorBanner,
   NeedsConnectionBanner,
   Screen,
@@ -66,17 +67,18 @@ export const BusinessProfileScreen = () => {
   const { t } = useTranslation();
   const { closeScreen } = useScreenExit();
   const isOnline = useIsOnline();
-  const { form, saveForm, isSaving, errorMessage } = useBusinessForm({
-    draftKey: 'business:profile',
-    toPatch: values => ({
-      ...toNamesPatch(values),
-      ...toLocationPatch(values),
-    }),
-    onSaved: () => {
-      showToast(t('business.saved'));
-      closeScreen();
-    },
-  });
+  const { form, defaultValues, saveForm, isSaving, errorMessage } =
+    useBusinessForm({
+      draftKey: 'business:profile',
+      toPatch: values => ({
+        ...toNamesPatch(values),
+        ...toLocationPatch(values),
+      }),
+      onSaved: () => {
+        showToast(t('business.saved'));
+        closeScreen();
+      },
+    });
 
   return (
     <Screen
@@ -95,6 +97,7 @@ export const BusinessProfileScreen = () => {
       }
     >
       {!isOnline && <NeedsConnectionBanner />}
+      <DraftBanner form={form} defaultValues={defaultValues} />
       <LogoSection />
       <NameFields form={form} />
       <AddressField

@@ -2,9 +2,8 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '../../components';
+import { MAX_NAME_LENGTH } from '../../config/limits';
 import type { BusinessFormValues } from './useBusinessForm';
-
-const MAX_NAME_LENGTH = 100;
 
 interface NameFieldsProps {
   form: UseFormReturn<BusinessFormValues>;

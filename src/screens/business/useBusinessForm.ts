@@ -44,15 +44,14 @@ export const useBusinessForm = ({
 }: BusinessFormOptions) => {
   const { ownerName, name, baseAddress, timezone, currency } = useBusiness();
   const getErrorMessage = useErrorMessage();
-  const form = useDraftForm<BusinessFormValues>(draftKey, {
-    defaultValues: {
-      ownerName,
-      name,
-      baseAddress: toAddressInput(baseAddress),
-      timezone,
-      currency,
-    },
-  });
+  const defaultValues: BusinessFormValues = {
+    ownerName,
+    name,
+    baseAddress: toAddressInput(baseAddress),
+    timezone,
+    currency,
+  };
+  const form = useDraftForm<BusinessFormValues>(draftKey, { defaultValues });
   const update = useApiMutation((api, body: BusinessPatch) =>
     api.patch('/business', { body }),
   );
@@ -67,6 +66,7 @@ export const useBusinessForm = ({
 
   return {
     form,
+    defaultValues,
     saveForm: () => saveForm(),
     isSaving: update.isPending,
     errorMessage: update.error && getErrorMessage(update.error),

@@ -1,11 +1,14 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { showToast } from '../../components';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { isRetryable } from '../../services/api/errors';
 import type { LocalFile } from '../../services/deviceServices';
 
 export const useLogoUpload = () => {
+  const { t } = useTranslation();
   const { files } = useDeviceServices();
   const [pickedFile, setPickedFile] = useState<LocalFile | null>(null);
   const [progress, setProgress] = useState(0);
@@ -15,7 +18,10 @@ export const useLogoUpload = () => {
   });
 
   const pickLogo = async () => {
-    const file = await files.pickImage();
+    const file = await files.pickImage().catch(() => {
+      showToast(t('business.logo.pickFailed'), { tone: 'error' });
+      return null;
+    });
     if (file) {
       setPickedFile(file);
       await upload.run(file);

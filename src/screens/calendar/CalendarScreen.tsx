@@ -10,7 +10,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useJobsByDate } from '../../hooks/useJobs';
 import { useToday } from '../../hooks/useNow';
 import type { TabParamList } from '../../navigation/routes';
-import { addDays } from '../../utils/dates';
+import { addDays, DAYS_PER_WEEK } from '../../utils/dates';
 import { CalendarHeader } from './CalendarHeader';
 import { CalendarSummary } from './CalendarSummary';
 import { OlderJobsNotice } from './OlderJobsNotice';
@@ -18,8 +18,6 @@ import { SwipePager } from './SwipePager';
 import { Timeline } from './Timeline';
 import type { CalendarMode } from './timelineScale';
 import { WeekStrip } from './WeekStrip';
-
-const DAYS_PER_WEEK = 7;
 
 export const CalendarScreen = ({
   route,

@@ -28,10 +28,7 @@ import { useTimeBlocks } from '../../hooks/useRecords';
 import { useScreenExit } from '../../hooks/useScreenExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/models';
-import { toMilliseconds } from '../../utils/time';
-
-const MIDNIGHT = '00:00';
-const END_OF_DAY = '24:00';
+import { END_OF_DAY, MIDNIGHT, toMilliseconds } from '../../utils/time';
 
 export const TimeBlockFormScreen = ({
   route: { params },

@@ -5,7 +5,7 @@ import { ClientRow, StatusBadge } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Client, Job } from '../../services/api/models';
 import type { ClientActivity } from '../../utils/clientActivity';
-import { countDaysBetween } from '../../utils/dates';
+import { countDaysBetween, DAYS_PER_WEEK } from '../../utils/dates';
 
 interface ClientActivityRowProps {
   client: Client;
@@ -15,7 +15,6 @@ interface ClientActivityRowProps {
   showsContactDetails: boolean;
 }
 
-const DAYS_PER_WEEK = 7;
 const MAX_RELATIVE_WEEK_COUNT = 5;
 
 export const ClientActivityRow = ({

@@ -9,16 +9,15 @@ import {
   Card,
   Columns,
   ShortcutRow,
-  showToast,
   StatTile,
 } from '../../components';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJobs } from '../../hooks/useJobs';
 import type { Client } from '../../services/api/models';
 import { spacing } from '../../theme';
-import { getBalanceCents, isOwed } from '../../utils/jobs';
+import { isOwed, sumBalances } from '../../utils/jobs';
 
 interface ClientProps {
   client: Client;
@@ -52,11 +51,7 @@ const Identity = ({ client }: ClientProps) => {
 const Shortcuts = ({ client: { id, phoneE164, email } }: ClientProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { externalApps } = useDeviceServices();
-  const openUrl = (url: string) =>
-    externalApps
-      .openUrl(url)
-      .catch(() => showToast(t('clients.detail.noApp'), { tone: 'error' }));
+  const externalApps = useExternalApps();
 
   return (
     <ShortcutRow
@@ -65,22 +60,19 @@ const Shortcuts = ({ client: { id, phoneE164, email } }: ClientProps) => {
           icon: 'phone-outline',
           label: t('clients.detail.call'),
           isDisabled: !phoneE164,
-          onPress: () => openUrl(`tel:${phoneE164}`),
+          onPress: () => phoneE164 && externalApps.callPhone(phoneE164),
         },
         {
           icon: 'message-text-outline',
           label: t('clients.detail.text'),
           isDisabled: !phoneE164,
-          onPress: () => openUrl(`sms:${phoneE164}`),
+          onPress: () => phoneE164 && externalApps.composeText(phoneE164),
         },
         {
           icon: 'email-outline',
           label: t('clients.detail.email'),
           isDisabled: !email,
-          onPress: () =>
-            openUrl(
-              `mailto:${email?.split('@').map(encodeURIComponent).join('@')}`,
-            ),
+          onPress: () => email && externalApps.composeEmail(email),
         },
         {
           icon: 'calendar-plus',
@@ -100,7 +92,7 @@ const BalanceBanner = ({ client }: ClientProps) => {
     job => job.clientId === client.id && isOwed(job),
   );
   const [oldestJob] = jobs;
-  const owedCents = jobs.reduce((sum, job) => sum + getBalanceCents(job), 0);
+  const owedCents = sumBalances(jobs);
 
   return oldestJob && owedCents > 0 ? (
     <Banner

@@ -12,7 +12,7 @@ import {
   SectionHeader,
   type IconName,
 } from '../../components';
-import { useCsvExport } from '../../hooks/useCsvExport';
+import { EXPORT_TIMEOUT_MS, useCsvExport } from '../../hooks/useCsvExport';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useNow';
 import { useThemeTokens } from '../../theme';
@@ -22,9 +22,6 @@ interface ExportRowProps {
   table: 'clients' | 'jobs' | 'payments';
   icon: IconName;
 }
-
-/** Years of jobs take longer than the usual request timeout on a slow connection. */
-const EXPORT_TIMEOUT_MS = 120_000;
 
 const ExportRow = ({ table, icon }: ExportRowProps) => {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components';
-import { useCsvExport } from '../../hooks/useCsvExport';
+import { EXPORT_TIMEOUT_MS, useCsvExport } from '../../hooks/useCsvExport';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useBusiness, usePayments } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -45,7 +45,7 @@ const ExportButton = () => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { exportCsv, isExporting } = useCsvExport('payments.csv', api =>
-    api.get('/exports/payments.csv'),
+    api.get('/exports/payments.csv', { timeoutMs: EXPORT_TIMEOUT_MS }),
   );
   return (
     <IconButton

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { JobProgress } from '../../hooks/useJobProgress';
 import { useJobsByDate } from '../../hooks/useJobs';
@@ -22,7 +22,7 @@ interface JobCardProps {
 
 const NextJobCard = ({ job, now, progress }: JobCardProps) => {
   const { t } = useTranslation();
-  const { externalApps } = useDeviceServices();
+  const externalApps = useExternalApps();
   const { formatAddress, formatDuration, formatTime, splitTime } =
     useFormatter();
   const isEnRoute = job.status === 'en_route';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Job } from '../../services/api/models';
-import { getBalanceCents, isOwed, isUnstarted } from '../../utils/jobs';
+import { isOwed, isUnstarted, sumBalances } from '../../utils/jobs';
 import { sumDrives } from '../../utils/scheduling';
 
 export const FinishedDayCard = ({ jobs }: { jobs: Job[] }) => {
@@ -14,9 +14,7 @@ export const FinishedDayCard = ({ jobs }: { jobs: Job[] }) => {
   const completedJobs = jobs.filter(job => job.status === 'completed');
   const openJobs = jobs.filter(isUnstarted);
   const [firstOpenJob] = openJobs;
-  const owedCents = jobs
-    .filter(isOwed)
-    .reduce((sum, job) => sum + getBalanceCents(job), 0);
+  const owedCents = sumBalances(jobs.filter(isOwed));
   const { minutes, distanceMeters } = sumDrives(completedJobs);
 
   return (

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, Columns } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { SeriesScope } from '../../services/api/models';
 import { addDays } from '../../utils/dates';
+import { SERIES_SCOPES } from '../../utils/jobs';
 import type { JobForm } from './useJobForm';
 
 const WEEK_INTERVALS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 26];
 const JOB_COUNTS = [2, 3, 4, 6, 8, 12, 26, 52];
-const SCOPES: SeriesScope[] = ['this', 'this_and_later'];
 
 /** How a new job repeats, or which jobs of a series an edit applies to. */
 export const JobRepeatFields = ({ jobForm }: { jobForm: JobForm }) => {
@@ -20,7 +19,7 @@ export const JobRepeatFields = ({ jobForm }: { jobForm: JobForm }) => {
     return job.seriesId ? (
       <ChoiceField
         label={t('jobDetail.scope.label')}
-        options={SCOPES.map(value => ({
+        options={SERIES_SCOPES.map(value => ({
           value,
           label: t(`jobDetail.scope.${value}`),
         }))}

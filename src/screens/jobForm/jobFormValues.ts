@@ -12,6 +12,7 @@ import type {
   Service,
 } from '../../services/api/models';
 import type { Formatter } from '../../utils/formatter';
+import { isJsonEqual } from '../../utils/json';
 import { addMinutes, getMinutesBetween, toIsoString } from '../../utils/time';
 
 export interface JobFormValues {
@@ -118,9 +119,6 @@ export const getRepeat = (values: JobFormValues): JobCreate['repeat'] =>
     ? { everyWeeks: values.repeatEveryWeeks, jobCount: values.repeatJobCount }
     : null;
 
-const isEqual = (a: unknown, b: unknown) =>
-  JSON.stringify(a) === JSON.stringify(b);
-
 /** Returns only what differs from `initial`, so that edits made elsewhere since then are kept. */
 export const buildJobPatch = (
   job: Job,
@@ -130,7 +128,7 @@ export const buildJobPatch = (
   formatter: Formatter,
 ): JobPatch => {
   const hasChanged = (...names: (keyof JobFormValues)[]) =>
-    names.some(name => !isEqual(values[name], initial[name]));
+    names.some(name => !isJsonEqual(values[name], initial[name]));
   const hasNewService = hasChanged('serviceId', 'addOnIds');
   const start = hasChanged('date', 'time')
     ? placement.start

@@ -2,8 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, IconButton, ListCard, ListRow } from '../../components';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
+import {
+  Avatar,
+  IconButton,
+  isApproximate,
+  ListCard,
+  ListRow,
+} from '../../components';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useGetJobContact } from '../../hooks/useJobContact';
 import { useClient } from '../../hooks/useRecords';
@@ -13,7 +19,7 @@ import { spacing } from '../../theme';
 const ClientRow = ({ job }: { job: Job }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { externalApps } = useDeviceServices();
+  const externalApps = useExternalApps();
   const { formatPhone } = useFormatter();
   const client = useClient(job.clientId);
   const { phoneE164, email } = useGetJobContact()(job);
@@ -41,13 +47,13 @@ const ClientRow = ({ job }: { job: Job }) => {
             variant="tinted"
             icon="phone-outline"
             label={t('jobDetail.call')}
-            onPress={() => externalApps.openUrl(`tel:${phoneE164}`)}
+            onPress={() => externalApps.callPhone(phoneE164)}
           />
           <IconButton
             variant="tinted"
             icon="message-text-outline"
             label={t('jobDetail.text')}
-            onPress={() => externalApps.openUrl(`sms:${phoneE164}`)}
+            onPress={() => externalApps.composeText(phoneE164)}
           />
         </>
       )}
@@ -56,7 +62,7 @@ const ClientRow = ({ job }: { job: Job }) => {
           variant="tinted"
           icon="email-outline"
           label={t('jobDetail.email')}
-          onPress={() => externalApps.openUrl(`mailto:${email}`)}
+          onPress={() => externalApps.composeEmail(email)}
         />
       )}
     </View>
@@ -65,14 +71,12 @@ const ClientRow = ({ job }: { job: Job }) => {
 
 export const JobContactCard = ({ job }: { job: Job }) => {
   const { t } = useTranslation();
-  const { externalApps } = useDeviceServices();
+  const externalApps = useExternalApps();
   const { address, accessNotes } = job;
   const addressDetails = [
     address.unit && t('jobDetail.unit', { unit: address.unit }),
     accessNotes,
-    address.precision &&
-      address.precision !== 'exact' &&
-      t('jobDetail.approximate'),
+    isApproximate(address) && t('jobDetail.approximate'),
   ];
 
   return (

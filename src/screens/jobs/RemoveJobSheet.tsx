@@ -17,9 +17,8 @@ import { useGetJobContact } from '../../hooks/useJobContact';
 import { useScreenExit } from '../../hooks/useScreenExit';
 import type { ApiFailure } from '../../services/api/errors';
 import type { Job, SeriesScope } from '../../services/api/models';
+import { SERIES_SCOPES } from '../../utils/jobs';
 import { toMilliseconds } from '../../utils/time';
-
-const SCOPES: SeriesScope[] = ['this', 'this_and_later'];
 
 export type Removal = 'cancel' | 'delete';
 
@@ -93,7 +92,7 @@ export const RemoveJobSheet = ({
     >
       {job.seriesId && (
         <View role="radiogroup" aria-label={t('jobDetail.scope.label')}>
-          {SCOPES.map(option => (
+          {SERIES_SCOPES.map(option => (
             <ChoiceRow
               key={option}
               label={t(`jobDetail.scope.${option}`)}

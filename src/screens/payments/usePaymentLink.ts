@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useBusiness } from '../../hooks/useRecords';
 import type { Payment } from '../../services/api/models';
@@ -12,7 +12,7 @@ import { isPaid } from '../../utils/payments';
 /** Returns a function that opens the share sheet with a payment's link or, once paid, its receipt. */
 export const useSharePayment = () => {
   const { t } = useTranslation();
-  const { externalApps } = useDeviceServices();
+  const externalApps = useExternalApps();
   const { formatMoney } = useFormatter();
   const business = useBusiness();
 

@@ -15,8 +15,8 @@ import {
   type IconName,
 } from '../../components';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useBusiness } from '../../hooks/useRecords';
 import type { Schemas } from '../../services/api/models';
@@ -62,7 +62,7 @@ const useStatusRefresh = () => {
 
 export const PayoutsScreen = () => {
   const { t } = useTranslation();
-  const { externalApps } = useDeviceServices();
+  const externalApps = useExternalApps();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const { capabilities, payoutsStatus: status } = useBusiness();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button, ConfirmationSheet } from '../../components';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useBusiness } from '../../hooks/useRecords';
 
 const SUBSCRIPTIONS_URL =
@@ -14,7 +14,7 @@ const SUBSCRIPTIONS_URL =
 /** Only the phone's store can change or cancel a subscription, so each action leads there. */
 export const SubscriptionActions = () => {
   const { t } = useTranslation();
-  const { externalApps } = useDeviceServices();
+  const externalApps = useExternalApps();
   const isPastDue = useBusiness().planStatus === 'past_due';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -1,4 +1,5 @@
-const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK } from '../../utils/dates';
+
 const MIN_RANGE_LENGTH = 3;
 
 /** Lists `weekdays` from `firstWeekday` on, with runs of days as ranges: "Mon – Wed, Fri". */

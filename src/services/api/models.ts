@@ -11,7 +11,6 @@ export type ErrorCode = Schemas['ErrorCode'];
 export type Job = Schemas['JobResponse'];
 export type JobCreate = Schemas['JobCreate'];
 export type JobPatch = Schemas['JobPatch'];
-export type JobStatus = Schemas['JobStatus'];
 export type Language = Schemas['Language'];
 export type Payment = Schemas['PaymentResponse'];
 export type SeriesScope = Schemas['SeriesScope'];
