@@ -15,7 +15,7 @@ export const isChargeable = (job: Job): boolean =>
 
 /** Whether the work is done and the client has yet to pay. */
 export const isOwed = (job: Job): boolean =>
-  job.status === 'completed' && isChargeable(job);
+  job.status === 'completed' && isChargeable(job) && getBalanceCents(job) > 0;
 
 export const isUnstarted = (job: Job): boolean =>
   job.status === 'scheduled' || job.status === 'en_route';

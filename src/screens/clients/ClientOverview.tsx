@@ -94,7 +94,7 @@ const BalanceBanner = ({ client }: ClientProps) => {
   const [oldestJob] = jobs;
   const owedCents = sumBalances(jobs);
 
-  return oldestJob && owedCents > 0 ? (
+  return oldestJob ? (
     <Banner
       tone="error"
       icon="cash-clock"
