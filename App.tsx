@@ -8,7 +8,7 @@ import { useBackgroundWork } from './src/hooks/useBackgroundWork';
 import { DeviceServicesContext } from './src/hooks/useDeviceServices';
 import {
   resolveLanguage,
-  useLanguage,
+  useAppLanguage,
   usePreferences,
 } from './src/hooks/usePreferences';
 import { i18n } from './src/i18n';
@@ -17,9 +17,9 @@ import { LaunchScreen } from './src/screens/auth/LaunchScreen';
 import type { DeviceServices } from './src/services/deviceServices';
 import type { ThemePreference } from './src/store/preferencesSlice';
 import { StoreProvider } from './src/store/StoreProvider';
-import { darkTheme, lightTheme, ThemeContext } from './src/theme';
+import { darkTokens, lightTokens, ThemeTokensContext } from './src/theme';
 
-const ThemeProvider = ({
+const ThemeTokensProvider = ({
   preference,
   children,
 }: PropsWithChildren<{ preference: ThemePreference }>) => {
@@ -27,16 +27,16 @@ const ThemeProvider = ({
   const isDark =
     (preference === 'system' ? systemScheme : preference) === 'dark';
   return (
-    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+    <ThemeTokensContext value={isDark ? darkTokens : lightTokens}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
-    </ThemeContext>
+    </ThemeTokensContext>
   );
 };
 
 const LoadedApp = () => {
   const { theme } = usePreferences();
-  const language = useLanguage();
+  const language = useAppLanguage();
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
@@ -44,10 +44,10 @@ const LoadedApp = () => {
   useBackgroundWork();
 
   return (
-    <ThemeProvider preference={theme}>
+    <ThemeTokensProvider preference={theme}>
       <RootNavigator />
       <ToastHost />
-    </ThemeProvider>
+    </ThemeTokensProvider>
   );
 };
 
@@ -64,13 +64,13 @@ export const App = ({ services }: { services: DeviceServices }) => {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={services.initialSafeAreaMetrics}>
           {/* The launch and crash screens cannot read the stored theme. */}
-          <ThemeProvider preference="system">
+          <ThemeTokensProvider preference="system">
             <ErrorBoundary>
               <StoreProvider fallback={<LaunchScreen />}>
                 <LoadedApp />
               </StoreProvider>
             </ErrorBoundary>
-          </ThemeProvider>
+          </ThemeTokensProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </DeviceServicesContext>

@@ -8,7 +8,7 @@ import { Provider } from 'react-redux';
 import { DeviceServicesContext } from '../src/hooks/useDeviceServices';
 import '../src/i18n';
 import type { SyncResponse } from '../src/services/api/models';
-import { lightTheme, ThemeContext } from '../src/theme';
+import { lightTokens, ThemeTokensContext } from '../src/theme';
 import { createTestServices, type TestServices } from './testServices';
 import { createSignedInStore } from './testStore';
 
@@ -27,11 +27,11 @@ export const createProviders = async ({
     <DeviceServicesContext value={services}>
       <SafeAreaProvider initialMetrics={services.initialSafeAreaMetrics}>
         <Provider store={store}>
-          <ThemeContext value={lightTheme}>
+          <ThemeTokensContext value={lightTokens}>
             <NavigationContainer>
               <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
             </NavigationContainer>
-          </ThemeContext>
+          </ThemeTokensContext>
         </Provider>
       </SafeAreaProvider>
     </DeviceServicesContext>

@@ -7,9 +7,10 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBackPress } from '../hooks/useAndroidBackPress';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -68,19 +69,7 @@ const PresentedSheet = ({
     };
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        modalRef.current?.dismiss();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
+  useAndroidBackPress(() => modalRef.current?.dismiss());
 
   // The content stays on screen while the sheet slides out, and must not act on a second tap.
   const isClosed = () => !isMountedRef.current;

@@ -6,10 +6,17 @@ import { useDeviceServices } from './useDeviceServices';
 export const useAlertPermissions = () => {
   const dispatch = useAppDispatch();
   const { alerts } = useDeviceServices();
-  return {
-    permissions: useAppSelector(state => state.alerts.permissions),
-    requestPermission: async () => {
+  const permissions = useAppSelector(state => state.alerts.permissions);
+  // The system shows its prompt only once. After that, only its settings can enable alerts.
+  const canPrompt = permissions?.notifications === 'undetermined';
+
+  const enableAlerts = async () => {
+    if (canPrompt) {
       dispatch(permissionsRead(await alerts.requestPermission()));
-    },
+    } else {
+      await alerts.openNotificationSettings();
+    }
   };
+
+  return { permissions, canPrompt, enableAlerts };
 };

@@ -6,7 +6,7 @@ import { selectBusiness } from '../store/recordSelectors';
 import { createFormatter, type Formatter } from '../utils/formatter';
 import { isJsonEqual } from '../utils/json';
 import { useDeviceServices } from './useDeviceServices';
-import { useLanguage } from './usePreferences';
+import { useAppLanguage } from './usePreferences';
 
 /** Intl formats are slow to construct, so all components share one formatter. */
 const getSharedFormatter = lruMemoize(createFormatter, isJsonEqual);
@@ -15,7 +15,7 @@ const getSharedFormatter = lruMemoize(createFormatter, isJsonEqual);
 export const useFormatter = (): Formatter => {
   const services = useDeviceServices();
   const business = useAppSelector(selectBusiness);
-  const language = useLanguage();
+  const language = useAppLanguage();
 
   return useMemo(() => {
     const locale = services.getLocale();

@@ -32,7 +32,7 @@ export const resolveLanguage = (
   return /^es\b/.test(deviceLanguageTag) ? 'es' : 'en';
 };
 
-export const useLanguage = (): Language => {
+export const useAppLanguage = (): Language => {
   const services = useDeviceServices();
   const preference = useAppSelector(state => state.preferences.language);
   return resolveLanguage(preference, services.getLocale().languageTag);

@@ -14,7 +14,7 @@ import { DataExportScreen } from '../screens/dataExport/DataExportScreen';
 import { ServiceFormScreen } from '../screens/services/ServiceFormScreen';
 import { ServicesScreen } from '../screens/services/ServicesScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
-import { LanguageScreen } from '../screens/settings/LanguageScreen';
+import { LanguagePreferenceScreen } from '../screens/settings/LanguagePreferenceScreen';
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
 import { ChargeScreen } from '../screens/charge/ChargeScreen';
 import { PaymentStatusScreen } from '../screens/payments/PaymentStatusScreen';
@@ -92,7 +92,7 @@ export const MainNavigator = () => {
       {/* Settings */}
       <Stack.Screen name="Appearance" component={AppearanceScreen} />
       <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
-      <Stack.Screen name="Language" component={LanguageScreen} />
+      <Stack.Screen name="Language" component={LanguagePreferenceScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
     </Stack.Navigator>
   );

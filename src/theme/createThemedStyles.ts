@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { darkTheme, lightTheme, type Theme } from './themes';
+import { darkTokens, lightTokens, type Theme } from './themes';
 import { useThemeTokens } from './useThemeTokens';
 
 /** Builds one style sheet per theme and returns a hook that selects the current one. */
@@ -9,8 +9,8 @@ export const createThemedStyles = <
 >(
   buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Styles>,
 ): (() => Styles) => {
-  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
-  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+  const lightStyles = StyleSheet.create(buildStyles(lightTokens));
+  const darkStyles = StyleSheet.create(buildStyles(darkTokens));
 
   return function useStyles() {
     return useThemeTokens().isDark ? darkStyles : lightStyles;

@@ -1,4 +1,4 @@
-import { darkTheme, lightTheme, tones, type ColorName } from './themes';
+import { darkTokens, lightTokens, tones, type ColorName } from './themes';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -30,8 +30,8 @@ const TEXT_PAIRS: { foreground: ColorName; background: ColorName }[] = [
 ];
 
 test.each([
-  ['light', lightTheme],
-  ['dark', darkTheme],
+  ['light', lightTokens],
+  ['dark', darkTokens],
 ])(
   'each text color of the %s theme is readable on its ground',
   (_, { colors }) => {

@@ -71,7 +71,7 @@ export interface Theme {
   shadows: { card: string; floating: string };
 }
 
-export const lightTheme: Theme = {
+export const lightTokens: Theme = {
   isDark: false,
   colors: lightColors,
   shadows: {
@@ -80,7 +80,7 @@ export const lightTheme: Theme = {
   },
 };
 
-export const darkTheme: Theme = {
+export const darkTokens: Theme = {
   isDark: true,
   colors: darkColors,
   shadows: {

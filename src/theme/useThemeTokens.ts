@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
-import { lightTheme, type Theme } from './themes';
+import { lightTokens, type Theme } from './themes';
 
-export const ThemeContext = createContext<Theme>(lightTheme);
+export const ThemeTokensContext = createContext<Theme>(lightTokens);
 
-export const useThemeTokens = (): Theme => useContext(ThemeContext);
+export const useThemeTokens = (): Theme => useContext(ThemeTokensContext);

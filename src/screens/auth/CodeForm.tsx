@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, LinkButton, showToast } from '../../components';
+import { useAndroidBackPress } from '../../hooks/useAndroidBackPress';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -41,6 +42,7 @@ export const CodeForm = ({ sentCode, onResent, onBack }: CodeFormProps) => {
   const now = Math.max(useNow(COUNTDOWN_INTERVAL_MS), clock.now());
   const remainingSeconds = Math.ceil((resendAt - now) / 1000);
 
+  useAndroidBackPress(onBack);
   const codeRequest = useCodeRequest();
   const verification = useApiMutation(async (api, enteredCode: string) =>
     signIn(

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, ChoiceSheet, Icon, Touchable } from '../../components';
-import { useLanguage } from '../../hooks/usePreferences';
+import { useAppLanguage } from '../../hooks/usePreferences';
 import { listCountryChoices } from '../../i18n/regionalChoices';
 import { sizes } from '../../theme';
 
@@ -18,7 +18,7 @@ export const CountryCodeButton = ({
   onChange,
 }: CountryCodeButtonProps) => {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const countries = useMemo(() => listCountryChoices(language), [language]);
   const callingCode = `+${getCountryCallingCode(country)}`;

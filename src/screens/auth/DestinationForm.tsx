@@ -11,7 +11,7 @@ import {
   TextField,
 } from '../../components';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useLanguage } from '../../hooks/usePreferences';
+import { useAppLanguage } from '../../hooks/usePreferences';
 import { CountryCodeButton } from './CountryCodeButton';
 import { useCodeRequest, type SentCode } from './useCodeRequest';
 import {
@@ -29,7 +29,7 @@ interface DestinationFormProps {
 
 export const DestinationForm = ({ input, onSent }: DestinationFormProps) => {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const getErrorMessage = useErrorMessage();
   const codeRequest = useCodeRequest();
   const [error, setError] = useState<string | null>(null);

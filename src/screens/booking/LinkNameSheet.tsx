@@ -21,7 +21,7 @@ export const LinkNameSheet = ({ currentSlug, onClose }: LinkNameSheetProps) => {
     api.patch('/business', { body }),
   );
 
-  const submit = form.handleSubmit(async values => {
+  const saveName = form.handleSubmit(async values => {
     if ((await rename.run(values)).ok) {
       form.discardDraft();
       onClose();
@@ -41,12 +41,12 @@ export const LinkNameSheet = ({ currentSlug, onClose }: LinkNameSheetProps) => {
         autoCorrect={false}
         returnKeyType="done"
         onChangeText={rename.reset}
-        onSubmitEditing={submit}
+        onSubmitEditing={saveName}
       />
       <Button
         label={t('common.save')}
         isLoading={rename.isPending}
-        onPress={submit}
+        onPress={saveName}
       />
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, ChoiceField, Columns } from '../../components';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { useLanguage } from '../../hooks/usePreferences';
+import { useAppLanguage } from '../../hooks/usePreferences';
 import { useBusiness } from '../../hooks/useRecords';
 import {
   listCurrencyChoices,
@@ -20,7 +20,7 @@ export const RegionalFields = ({
 }) => {
   const { t } = useTranslation();
   const { clock } = useDeviceServices();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const business = useBusiness();
   const { field: timezone } = useController({ control, name: 'timezone' });
   const { field: currency } = useController({ control, name: 'currency' });

@@ -41,13 +41,12 @@ const ConnectionNotice = () => {
 const AlertsNotice = () => {
   const { t } = useTranslation();
   const { alerts } = useDeviceServices();
-  const { permissions, requestPermission } = useAlertPermissions();
+  const { permissions, canPrompt, enableAlerts } = useAlertPermissions();
 
   if (!permissions) {
     return null;
   }
   if (permissions.notifications !== 'granted') {
-    const canPrompt = permissions.notifications === 'undetermined';
     return (
       <Banner
         tone="travel"
@@ -56,9 +55,7 @@ const AlertsNotice = () => {
         message={t('home.alertsOff.message')}
         action={{
           label: t(canPrompt ? 'home.alertsOff.turnOn' : 'home.openSettings'),
-          onPress: canPrompt
-            ? requestPermission
-            : alerts.openNotificationSettings,
+          onPress: enableAlerts,
         }}
       />
     );

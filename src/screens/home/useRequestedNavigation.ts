@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
@@ -11,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
  */
 export const useRequestedNavigation = (): void => {
   const navigation = useNavigation();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const dispatch = useAppDispatch();
   const tappedJobId = useAppSelector(state => state.alerts.tappedJobId);
   const draftRoute = useAppSelector(state => state.drafts.interruptedRoute);
@@ -32,7 +34,9 @@ export const useRequestedNavigation = (): void => {
   useEffect(() => {
     if (isMounted && tappedJobId) {
       dispatch(tappedJobOpened());
+      // Sheets are drawn above every screen.
+      dismissSheets();
       navigation.navigate('JobDetail', { jobId: tappedJobId });
     }
-  }, [isMounted, tappedJobId, dispatch, navigation]);
+  }, [isMounted, tappedJobId, dismissSheets, dispatch, navigation]);
 };

@@ -20,14 +20,12 @@ import type { PermissionStatus } from '../../services/deviceServices';
 const LeaveAlertStatus = () => {
   const { t } = useTranslation();
   const { alerts } = useDeviceServices();
-  const { permissions, requestPermission } = useAlertPermissions();
+  const { permissions, canPrompt, enableAlerts } = useAlertPermissions();
 
   if (!permissions) {
     return <SkeletonList rowCount={2} />;
   }
   if (permissions.notifications !== 'granted') {
-    // The system shows its prompt only once.
-    const canPrompt = permissions.notifications === 'undetermined';
     return (
       <EmptyState
         icon="bell-off-outline"
@@ -40,9 +38,7 @@ const LeaveAlertStatus = () => {
               ? 'settings.notifications.turnOn'
               : 'settings.notifications.openSettings',
           ),
-          onPress: canPrompt
-            ? requestPermission
-            : alerts.openNotificationSettings,
+          onPress: enableAlerts,
         }}
       />
     );

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow } from '../../components';
 import { useAlertPermissions } from '../../hooks/useAlertPermissions';
-import { useLanguage, usePreferences } from '../../hooks/usePreferences';
+import { useAppLanguage, usePreferences } from '../../hooks/usePreferences';
 import { NATIVE_LANGUAGE_NAMES } from '../../i18n';
 
 export const PhoneSection = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { theme } = usePreferences();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const areAlertsOn =
     useAlertPermissions().permissions?.notifications === 'granted';
 

@@ -1,7 +1,7 @@
 import type * as Notifee from '@notifee/react-native';
 import type { Linking, PlatformOSType } from 'react-native';
 
-import { lightTheme } from '../../theme/themes';
+import { lightTokens } from '../../theme/themes';
 import type {
   AlertPermissions,
   Alerts,
@@ -83,7 +83,7 @@ export const createAlerts = (libraries: AlertLibraries): Alerts => {
             channelId: CHANNEL_ID,
             importance: notifee.AndroidImportance.HIGH,
             smallIcon: 'ic_notification',
-            color: lightTheme.colors.brand,
+            color: lightTokens.colors.brand,
             pressAction: { id: 'default' },
           },
           ios: { sound: 'default' },

@@ -12,7 +12,7 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import {
   resolveLanguage,
-  useLanguage,
+  useAppLanguage,
   usePreferences,
 } from '../../hooks/usePreferences';
 import { useBusiness } from '../../hooks/useRecords';
@@ -22,11 +22,11 @@ import type { LanguagePreference } from '../../store/preferencesSlice';
 
 const PREFERENCES = ['system', 'en', 'es'] as const;
 
-export const LanguageScreen = () => {
+export const LanguagePreferenceScreen = () => {
   const { t } = useTranslation();
   const { languageTag } = useDeviceServices().getLocale();
   const preferences = usePreferences();
-  const appLanguage = useLanguage();
+  const appLanguage = useAppLanguage();
   const businessLanguage = useBusiness().language;
   const update = useApiMutation((api, language: Language) =>
     api.patch('/business', { body: { language } }),
