@@ -1,4 +1,12 @@
-import { devApi, expect, generateEmail, test, toInstant } from './support';
+import {
+  devApi,
+  expect,
+  generateEmail,
+  test,
+  toInstant,
+  type Owner,
+  type Phone,
+} from './support';
 import { ADD_ONS } from './support/bookingPage';
 import {
   confirmPayment,
@@ -9,7 +17,19 @@ import {
   openCharge,
   payWithTestCard,
   showQrCode,
+  type CompletedJobFields,
 } from './support/payments';
+
+const startCharge = async (
+  phone: Phone,
+  owner: Owner,
+  fields?: CompletedJobFields,
+) => {
+  const records = await createCompletedJob(owner, fields);
+  await phone.launch(owner);
+  await openCharge(phone);
+  return records;
+};
 
 test.beforeEach(({ owner }) => owner.enablePayouts());
 
@@ -18,9 +38,7 @@ test('acceptance 7: paying the QR code shows Paid, marks the job and texts the r
   phone,
   context,
 }) => {
-  const { client, job } = await createCompletedJob(owner);
-  await phone.launch(owner);
-  await openCharge(phone);
+  const { client, job } = await startCharge(phone, owner);
   await phone.page.getByRole('radio', { name: '15%' }).click();
   const payment = await showQrCode(phone, owner);
 
@@ -40,9 +58,7 @@ test('acceptance 8: a client with only an e-mail address gets the receipt by e-m
   phone,
 }) => {
   const email = generateEmail();
-  await createCompletedJob(owner, { client: { phoneE164: null, email } });
-  await phone.launch(owner);
-  await openCharge(phone);
+  await startCharge(phone, owner, { client: { phoneE164: null, email } });
 
   await confirmPayment(owner, await showQrCode(phone, owner));
 
@@ -57,9 +73,7 @@ test('acceptance 9: a link older than 24 hours is expired, and can be created ag
   phone,
   context,
 }) => {
-  await createCompletedJob(owner);
-  await phone.launch(owner);
-  await openCharge(phone);
+  await startCharge(phone, owner);
   await phone.press('Text link');
   await expect(phone.getText('Link sent')).toBeVisible();
   const expiredPayment = await getLatestPayment(owner);
@@ -101,9 +115,7 @@ test('Paid appears while the WebSocket delivers nothing', async ({
   page,
 }) => {
   await page.routeWebSocket(/\/live$/, () => {});
-  await createCompletedJob(owner);
-  await phone.launch(owner);
-  await openCharge(phone);
+  await startCharge(phone, owner);
 
   await confirmPayment(owner, await showQrCode(phone, owner));
 
@@ -115,9 +127,7 @@ test('a declined card keeps the QR code up for another card', async ({
   phone,
   page,
 }) => {
-  await createCompletedJob(owner);
-  await phone.launch(owner);
-  await openCharge(phone);
+  await startCharge(phone, owner);
   const payment = await showQrCode(phone, owner);
 
   await owner.api.post(`/dev/payments/${payment.id}/decline`);
@@ -131,9 +141,7 @@ test('a client without contact details brings a warning, and the receipt can be 
   phone,
 }) => {
   const email = generateEmail();
-  await createCompletedJob(owner, { client: { phoneE164: null } });
-  await phone.launch(owner);
-  await openCharge(phone);
+  await startCharge(phone, owner, { client: { phoneE164: null } });
   await confirmPayment(owner, await showQrCode(phone, owner));
   await expect(phone.getText('No receipt sent')).toBeVisible();
 
@@ -146,9 +154,7 @@ test('a client without contact details brings a warning, and the receipt can be 
 });
 
 test('cash for part of a job leaves its balance', async ({ owner, phone }) => {
-  const { job } = await createCompletedJob(owner);
-  await phone.launch(owner);
-  await openCharge(phone);
+  const { job } = await startCharge(phone, owner);
 
   await phone.press('Change amount');
   await phone.fill('Amount', '89,50');
@@ -226,9 +232,7 @@ test('a canceled charge can no longer be paid', async ({
   phone,
   page,
 }) => {
-  await createCompletedJob(owner);
-  await phone.launch(owner);
-  await openCharge(phone);
+  await startCharge(phone, owner);
   await showQrCode(phone, owner);
 
   await phone.press('Cancel charge');

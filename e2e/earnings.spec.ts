@@ -135,4 +135,5 @@ test('a receipt that is held up by an outage is shown as waiting', async ({
   await openEarnings(phone, owner);
 
   await expect(phone.getText('1 receipt or link is waiting')).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

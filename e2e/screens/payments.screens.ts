@@ -126,6 +126,7 @@ test('overpayment and outage', async ({ owner, phone, page }) => {
   await captureScreen(page, 'payment-overpaid');
   await phone.press('Resend');
   await captureScreen(page, 'payment-resend');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('payouts', async ({ owner, phone, page }) => {

@@ -6,7 +6,7 @@ import type { Owner } from './owner';
 import type { Phone } from './phone';
 import { toInstant } from './sampleData';
 
-interface CompletedJobFields {
+export interface CompletedJobFields {
   client?: object;
   service?: object;
   job?: object;
@@ -50,11 +50,12 @@ export const getLatestPayment = async (owner: Owner): Promise<Payment> => {
   return items[0];
 };
 
-/** Pays a job of 180.00 with 50.00 in cash and then 180.00 by card. */
+/** A cash payment of 50.00 voids a job's charge of 180.00, which the provider then confirms. */
 export const createOverpayment = async (owner: Owner) => {
   const jobId = (await createCompletedJob(owner)).job.id;
+  const charge = await createPayment(owner, { jobId });
   await createPayment(owner, { jobId, amountCents: 5000, method: 'cash' });
-  await confirmPayment(owner, await createPayment(owner, { jobId }));
+  await confirmPayment(owner, charge);
 };
 
 /** Makes each sync describe receipts as the server does during an outage of the SMS gateway. */
