@@ -96,3 +96,11 @@ def create_database_engine(database_url: str, pool_size: int = 5, max_overflow: 
 
 def create_session_factory(engine: Engine) -> sessionmaker[Session]:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def enable_autocommit(session: Session) -> None:
+    """Commit each statement by itself, which saves the round trips of BEGIN and COMMIT.
+
+    Call this before the session's first statement, and never with lock_business().
+    """
+    session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})

@@ -23,6 +23,7 @@ from vanward.booking.slot_search import SlotSearch, require_service_area
 from vanward.businesses.models import Business
 from vanward.catalog.add_ons import AddOnIds
 from vanward.context import AppContext
+from vanward.database import enable_autocommit
 from vanward.errors import ErrorCode, InvalidInputError
 from vanward.geo.geocoding.lookup import search_public_addresses
 from vanward.geo.geocoding.schemas import AddressQuery, AddressSuggestionList
@@ -47,11 +48,9 @@ router = create_router("booking")
 def count_address_lookup(
     session: Session, context: AppContext, business: Business, caller: str
 ) -> None:
-    is_counted = enforce_rate_limit(session, context, RateLimit.LOOKUPS_PER_CALLER, caller)
-    is_counted |= enforce_rate_limit(session, context, RateLimit.LOOKUPS_PER_BUSINESS, business.id)
-    if is_counted:
-        # Releases the counters' rows, and keeps the count if the look-up is then refused.
-        session.commit()
+    """`session` must autocommit, so that no counter stays locked and a refusal still counts."""
+    enforce_rate_limit(session, context, RateLimit.LOOKUPS_PER_CALLER, caller)
+    enforce_rate_limit(session, context, RateLimit.LOOKUPS_PER_BUSINESS, business.id)
 
 
 def build_point(lat: float | None, lng: float | None) -> Point | None:
@@ -88,6 +87,7 @@ def list_public_slots(
     lat: Latitude | None = None,
     lng: Longitude | None = None,
 ) -> QuotedSlotList:
+    enable_autocommit(session)
     business, service = get_bookable_service(session, slug, service_id)
     add_ons = service.get_add_ons(add_on_ids)
     travel = create_travel_times(context, business)
@@ -106,6 +106,7 @@ def list_public_slots(
 def list_public_addresses(
     slug: ShortText, query: AddressQuery, caller: Caller, session: DatabaseSession, context: Context
 ) -> AddressSuggestionList:
+    enable_autocommit(session)
     business = get_business_by_slug(session, slug)
     require_accepting_bookings(business)
     count_address_lookup(session, context, business, caller)

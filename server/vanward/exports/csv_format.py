@@ -6,6 +6,7 @@ import re
 from collections.abc import Iterable, Sequence
 from datetime import date
 from decimal import Decimal
+from itertools import chain
 
 from fastapi import Response
 
@@ -33,7 +34,7 @@ def create_csv_response(
     """Return a UTF-8 download with a byte-order mark. Only `str` cells are escaped."""
     buffer = io.StringIO()
     writer = csv.writer(buffer)
-    for row in (header, *rows):
+    for row in chain([header], rows):
         writer.writerow(escape_formula(cell) if isinstance(cell, str) else cell for cell in row)
     return CsvResponse(
         buffer.getvalue().encode("utf-8-sig"),

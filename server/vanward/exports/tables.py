@@ -1,9 +1,10 @@
 """The exported tables. Times are in the business's zone, and amounts in major units."""
 
-from collections.abc import Callable, Iterable
+from collections.abc import Callable
 from datetime import datetime
 from typing import TypeVar
 
+from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
 from vanward.businesses.models import Business
@@ -14,11 +15,17 @@ from vanward.jobs.models import Job
 from vanward.money import convert_to_major_units
 from vanward.payments.models import Payment
 
+# Loading a whole table at once would hold the GIL, and so delay other requests.
+BATCH_ROW_COUNT = 200
+
 RowT = TypeVar("RowT")
 Columns = dict[str, Callable[[RowT], Cell]]
 
 
-def export_table(filename: str, columns: Columns[RowT], rows: Iterable[RowT]) -> CsvResponse:
+def export_table(
+    session: Session, filename: str, columns: Columns[RowT], query: Select[RowT]
+) -> CsvResponse:
+    rows = session.scalars(query.execution_options(yield_per=BATCH_ROW_COUNT))
     cells = ([get_cell(row) for get_cell in columns.values()] for row in rows)
     return create_csv_response(filename, list(columns), cells)
 
@@ -43,8 +50,8 @@ def export_clients(session: Session, business: Business) -> CsvResponse:
         "Created": lambda client: format_local_time(client.created_at, business),
         "Vanward ID": lambda client: client.id,
     }
-    clients = session.scalars(select_owned(Client, business).order_by(Client.name, Client.id))
-    return export_table("clients.csv", columns, clients)
+    query = select_owned(Client, business).order_by(Client.name, Client.id)
+    return export_table(session, "clients.csv", columns, query)
 
 
 def export_jobs(session: Session, business: Business) -> CsvResponse:
@@ -68,8 +75,8 @@ def export_jobs(session: Session, business: Business) -> CsvResponse:
         "Job ID": lambda job: job.id,
         "Client ID": lambda job: job.client_id,
     }
-    jobs = session.scalars(select_owned(Job, business).order_by(Job.start, Job.id))
-    return export_table("jobs.csv", columns, jobs)
+    query = select_owned(Job, business).order_by(Job.start, Job.id)
+    return export_table(session, "jobs.csv", columns, query)
 
 
 def export_payments(session: Session, business: Business) -> CsvResponse:
@@ -94,4 +101,4 @@ def export_payments(session: Session, business: Business) -> CsvResponse:
         "Client ID": lambda payment: payment.client_id,
     }
     query = select_owned(Payment, business).order_by(Payment.created_at, Payment.id)
-    return export_table("payments.csv", columns, session.scalars(query))
+    return export_table(session, "payments.csv", columns, query)

@@ -56,14 +56,11 @@ class RateLimit(StrEnum):
 
 def enforce_rate_limit(
     session: Session, context: AppContext, limit: RateLimit, subject: str
-) -> bool:
-    """Count one use by `subject`, or raise RateLimitedError. A rollback undoes the count.
-
-    Return False if the limit is lifted, in which case nothing was written.
-    """
+) -> None:
+    """Count one use by `subject`, or raise RateLimitedError. A rollback undoes the count."""
     max_use_count: int = getattr(context.settings, limit)
     if max_use_count == 0:
-        return False
+        return
 
     now = context.clock()
     parameters = {"name": limit, "key": subject, "now": now, "window_end": now + limit.window}
@@ -74,7 +71,6 @@ def enforce_rate_limit(
             f"{limit}={max_use_count} was exceeded",
             retry_after_seconds=math.ceil((expires_at - now).total_seconds()),
         )
-    return True
 
 
 def delete_expired_counters(context: AppContext) -> None:
