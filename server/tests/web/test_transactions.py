@@ -9,6 +9,7 @@ from sqlalchemy.exc import OperationalError
 from vanward.businesses.locking import lock_business
 from vanward.businesses.models import BookingSlug, Business
 from vanward.clients.models import Client
+from vanward.database import enable_autocommit
 
 
 def test_failed_commit_is_not_answered_with_success(context, owner):
@@ -20,6 +21,15 @@ def test_failed_commit_is_not_answered_with_success(context, owner):
 
     assert response.status_code == 503
     assert owner.get("/clients").json()["items"] == []
+
+
+def test_connection_returns_to_the_pool_without_autocommit(context):
+    with context.session_factory() as session:
+        enable_autocommit(session)
+        driver_connection = session.connection().connection.driver_connection
+        assert driver_connection.autocommit
+
+    assert not driver_connection.autocommit
 
 
 def test_business_lock_does_not_wait_for_a_foreign_key_check(context, owner):
