@@ -3,6 +3,7 @@ import {
   API_URL,
   captureScreen,
   expect,
+  LONG_CLIENT_NAME,
   test,
   toInstant,
   type Owner,
@@ -60,7 +61,7 @@ test('home on the first run', async ({ owner, phone, page }) => {
 test('home near the free limit', async ({ owner, phone, page }) => {
   const service = await owner.createService();
   const client = await owner.createClient({
-    name: 'María de los Ángeles Etchegaray-Villanueva de Santa Cruz',
+    name: LONG_CLIENT_NAME,
   });
   for (let day = 10; day < 32; day++) {
     await owner.createJob(

@@ -1,4 +1,10 @@
-import { API_URL, captureScreen, test, toInstant } from '../support';
+import {
+  API_URL,
+  captureScreen,
+  LONG_CLIENT_NAME,
+  test,
+  toInstant,
+} from '../support';
 import { createWorkday } from '../support/workday';
 
 test('a job with long names', async ({ owner, phone, page }) => {
@@ -8,12 +14,12 @@ test('a job with long names', async ({ owner, phone, page }) => {
     priceCents: 1248050,
   });
   const client = await owner.createClient({
-    name: 'María de los Ángeles Etchegaray-Villanueva de Santa Cruz',
+    name: LONG_CLIENT_NAME,
   });
   await owner.createJob(client, service, toInstant('10:00'));
   await phone.launch(owner);
   await captureScreen(page, 'home-long-names');
-  await phone.press('María de los Ángeles');
+  await phone.press(LONG_CLIENT_NAME);
   await captureScreen(page, 'job-long-names');
   await phone.press('More actions');
   await phone.press('Edit job');

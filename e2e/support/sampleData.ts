@@ -9,6 +9,9 @@ export const START_TIME = '09:12';
 export const LONG_BUSINESS_NAME =
   'Rivera Brothers Premium Mobile Detailing and Ceramic Coating';
 
+export const LONG_CLIENT_NAME =
+  'María de los Ángeles Etchegaray-Villanueva de Santa Cruz';
+
 /** Converts a wall-clock time of the test business, whose zone has no daylight saving. */
 export const toInstant = (clockTime: string, date = TODAY): string =>
   `${date}T${clockTime}:00-03:00`;

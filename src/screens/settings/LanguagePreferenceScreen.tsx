@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import {
   resolveLanguage,
   useAppLanguage,
@@ -28,6 +29,7 @@ export const LanguagePreferenceScreen = () => {
   const preferences = usePreferences();
   const appLanguage = useAppLanguage();
   const businessLanguage = useBusiness().language;
+  const getErrorMessage = useErrorMessage();
   const update = useApiMutation((api, language: Language) =>
     api.patch('/business', { body: { language } }),
   );
@@ -66,7 +68,7 @@ export const LanguagePreferenceScreen = () => {
         <Banner
           tone="travel"
           title={t(`settings.language.clientsSee.${businessLanguage}`)}
-          message={t('settings.language.mismatch')}
+          message={update.error ? getErrorMessage(update.error) : undefined}
           action={{
             label: t('settings.language.switch'),
             onPress: () => update.run(appLanguage),
