@@ -92,6 +92,11 @@ export const captureScreen = async (
   name: string,
   options: { height?: number } = {},
 ) => {
+  // Forces a resize for the first variant too.
+  await page.setViewportSize({
+    width: DEFAULT_SETTINGS.width,
+    height: DEFAULT_SETTINGS.height - 1,
+  });
   for (const variant of await listVariants(page)) {
     if (!VARIANTS[variant]) {
       throw new Error(

@@ -33,6 +33,8 @@ export const Banner = ({
 }: BannerProps) => {
   const { colors } = useThemeTokens();
   const { foreground, background } = tones[tone];
+  // A neutral banner has the colors of a disabled button, so its title and link are darker.
+  const emphasis = tone === 'neutral' ? 'text' : foreground;
   const style = [styles.banner, { backgroundColor: colors[background] }];
 
   const content = (
@@ -40,13 +42,13 @@ export const Banner = ({
       <Icon name={icon} color={foreground} />
       <AppText variant="detail" color={foreground} style={styles.text}>
         {title ? (
-          <AppText variant="label" color={foreground}>
+          <AppText variant="label" color={emphasis}>
             {title}{' '}
           </AppText>
         ) : null}
         {message ? `${message} ` : null}
         {action && (
-          <AppText variant="label" color={foreground} style={styles.link}>
+          <AppText variant="label" color={emphasis} style={styles.link}>
             {action.label}
           </AppText>
         )}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -16,6 +16,7 @@ interface ChipProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export const Chip = ({
@@ -26,6 +27,7 @@ export const Chip = ({
   role = isSelected === undefined ? 'button' : 'radio',
   isDisabled = false,
   accessibilityLabel,
+  style,
 }: ChipProps) => {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
@@ -40,6 +42,7 @@ export const Chip = ({
         styles.chip,
         isSelected && styles.selected,
         isDisabled && styles.disabled,
+        style,
       ]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { spacing, type ColorName, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -36,11 +37,16 @@ export const ListRow = ({
   isDisabled = false,
   accessibilityLabel,
 }: ListRowProps) => {
+  const isNarrow = useIsNarrow();
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <AppText
+          variant="bodyStrong"
+          color={titleColor}
+          numberOfLines={isNarrow ? 3 : 2}
+        >
           {title}
         </AppText>
         {subtitle ? (

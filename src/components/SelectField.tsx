@@ -50,6 +50,7 @@ export const SelectField = ({
         }}
         style={[
           boxStyles.box,
+          isNarrow && !icon && styles.narrowBox,
           Boolean(error) && boxStyles.invalid,
           isDisabled && boxStyles.disabled,
         ]}
@@ -69,5 +70,6 @@ export const SelectField = ({
 };
 
 const styles = StyleSheet.create({
+  narrowBox: { gap: 0, paddingRight: spacing.sm },
   value: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -120,7 +120,7 @@ const LinkContent = ({ url, slug }: { url: string; slug: string }) => {
           label={t('bookingLink.qrLabel')}
           size={Math.min(MAX_QR_SIZE, Math.round(width * QR_WIDTH_RATIO))}
         />
-        <AppText variant="heading" align="center">
+        <AppText variant="heading" align="center" style={styles.name}>
           {business.name}
         </AppText>
         <AppText variant="detail" color="textSecondary" align="center">
@@ -158,5 +158,6 @@ export const BookingLinkScreen = () => {
 
 const styles = StyleSheet.create({
   code: { gap: spacing.xs, paddingBottom: spacing.gutter },
+  name: { marginTop: spacing.sm },
   benefits: { paddingBottom: spacing.sm },
 });

@@ -14,6 +14,7 @@ import {
   TimeField,
 } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing } from '../../theme';
 import { END_OF_DAY, MIDNIGHT } from '../../utils/time';
 import type { AvailabilityEditor } from './useAvailabilityEditor';
@@ -102,6 +103,7 @@ export const HoursSheet = ({
   const replaceWindow = (index: number, ...replacements: Hours[]) =>
     setHours(dayHours.flatMap((old, i) => (i === index ? replacements : old)));
 
+  const isNarrow = useIsNarrow();
   const toggleCopyWeekday = (day: number) =>
     setCopyWeekdays(
       copyWeekdays.includes(day)
@@ -150,6 +152,7 @@ export const HoursSheet = ({
               accessibilityLabel={formatWeekday(day)}
               isSelected={copyWeekdays.includes(day)}
               onPress={() => toggleCopyWeekday(day)}
+              style={isNarrow && styles.narrowChip}
             />
           ))}
       </ChipGroup>
@@ -165,6 +168,8 @@ export const HoursSheet = ({
 };
 
 const styles = StyleSheet.create({
+  // Two rows of three.
+  narrowChip: { flexBasis: '30%' },
   window: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   time: { flex: 1 },
   remove: { marginBottom: spacing.xs, marginHorizontal: -spacing.sm },

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, IconButton, Switch, Touchable } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { MAX_WINDOWS_PER_DAY, type Hours } from './weeklyHours';
 
@@ -26,6 +27,8 @@ export const WeekdayRow = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatClockTime, formatWeekday } = useFormatter();
+  // On a narrow screen, hours are added only in the sheet that `onEdit` opens.
+  const isNarrow = useIsNarrow();
   const day = formatWeekday(weekday);
   const windowTexts = dayHours.map(
     ({ start, end }) => `${formatClockTime(start)} – ${formatClockTime(end)}`,
@@ -64,13 +67,19 @@ export const WeekdayRow = ({
               </View>
             ))}
           </Touchable>
-          <IconButton
-            variant="plain"
-            icon="plus"
-            label={t('availability.addHoursOn', { day })}
-            isDisabled={isDisabled || dayHours.length >= MAX_WINDOWS_PER_DAY}
-            onPress={onAddWindow}
-          />
+          {!isNarrow && (
+            <View style={styles.addButton}>
+              <IconButton
+                variant="plain"
+                icon="plus"
+                label={t('availability.addHoursOn', { day })}
+                isDisabled={
+                  isDisabled || dayHours.length >= MAX_WINDOWS_PER_DAY
+                }
+                onPress={onAddWindow}
+              />
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -91,8 +100,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     marginLeft: 'auto',
-    marginRight: -spacing.md,
   },
+  addButton: { marginRight: -spacing.md },
   windows: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,

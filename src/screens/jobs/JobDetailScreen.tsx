@@ -40,16 +40,16 @@ const JobTitle = ({ job }: { job: Job }) => {
 
   return (
     <View>
-      <View style={styles.titleLine}>
-        <AppText role="heading" variant="title" style={styles.title}>
-          {job.serviceName}
+      <AppText role="heading" variant="title">
+        {job.serviceName}
+      </AppText>
+      <View style={styles.timeLine}>
+        <AppText variant="detail" color="textSecondary" style={styles.time}>
+          {formatRelativeDate(toDate(job.start), today)} ·{' '}
+          {formatTimeRange(job.start, job.end)}
         </AppText>
         <JobStatusBadge job={job} />
       </View>
-      <AppText variant="detail" color="textSecondary">
-        {formatRelativeDate(toDate(job.start), today)} ·{' '}
-        {formatTimeRange(job.start, job.end)}
-      </AppText>
       {job.repeatEveryWeeks !== null && (
         <AppText variant="detail" color="textSecondary">
           {t('jobDetail.repeats', { count: job.repeatEveryWeeks })}
@@ -146,12 +146,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  titleLine: {
+  timeLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
   },
-  title: { flexShrink: 1 },
+  time: { flexShrink: 1 },
 }));
