@@ -44,10 +44,11 @@ test('route and mileage without the server', async ({ owner, phone, page }) => {
   await createWorkday(owner);
   await phone.launch(owner);
   await phone.press('Route');
+  await phone.getText('Reorder my day').waitFor();
+  await phone.setOffline(true);
+  await captureScreen(page, 'route-offline');
+  await phone.setOffline(false);
   await page.route(`${API_URL}/mileage*`, () => {});
   await phone.press('Mileage');
   await captureScreen(page, 'mileage-loading');
-  await phone.press('Back');
-  await phone.setOffline(true);
-  await captureScreen(page, 'route-offline');
 });
