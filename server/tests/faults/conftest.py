@@ -13,7 +13,7 @@ from vanward.settings import RateLimitSettings
 
 WORKER_COUNT = 2
 
-owner_numbers = itertools.count(1)
+writer_numbers = itertools.count(1)
 
 
 @pytest.fixture(scope="session")
@@ -36,7 +36,7 @@ def server(cluster):
 
 @pytest.fixture
 def writer(cluster, server):
-    email = f"owner{next(owner_numbers)}@example.com"
+    email = f"writer{next(writer_numbers)}@example.com"
     writer = BusinessWriter(server, cluster.get_url("vanward"), email)
     yield writer
     writer.owner.close()
