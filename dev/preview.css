@@ -98,3 +98,10 @@ html.large-text :is([aria-hidden='true'], [role='tablist']) {
   background: #1667d9;
   color: #fff;
 }
+
+/* An inactive screen keeps its layout, as on a phone. Under `display: none`, FlashList measures
+   every row as 0 high and renders the whole list. */
+#root div[style*='display: none']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  visibility: hidden;
+}
