@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import { App } from '../App';
 import { i18n } from '../src/i18n';
 import { ACCOUNT_KEY } from '../src/store/persistence/storageKeys';
-import { startAlertTimer } from './device/alerts';
+import { fireDueAlerts, startAlertTimer } from './device/alerts';
 import { browserServices } from './device/browserServices';
 import {
   getDeviceState,
@@ -29,6 +29,8 @@ const applyPendingSignIn = async () => {
 
 /** A phone's permissions and clock change while the app is in the background. */
 const simulateResume = () => {
+  // On resume the app cancels the pending alerts whose time has passed.
+  fireDueAlerts();
   for (const visibilityState of ['hidden', 'visible']) {
     Object.defineProperty(document, 'visibilityState', {
       value: visibilityState,

@@ -1,4 +1,4 @@
-import { expect, generateEmail, test } from './support';
+import { expect, generateEmail, test, toInstant } from './support';
 
 test.use({ viewport: { width: 1440, height: 900 }, isMobile: false });
 
@@ -37,4 +37,19 @@ test('the offline switch stops requests from reaching the server', async ({
   await app.getByRole('button', { name: 'Send code' }).click();
 
   await expect(app.getByRole('alert')).toContainText('needs a connection');
+});
+
+test('skipping to the next alert fires it', async ({ owner, phone, page }) => {
+  await owner.createJob(
+    await owner.createClient(),
+    await owner.createService(),
+    toInstant('10:00'),
+  );
+  await phone.launch(owner);
+
+  await phone.press('Skip to it');
+
+  await expect(
+    page.getByRole('button', { name: 'Time to leave for Priya Nair' }),
+  ).toBeVisible();
 });

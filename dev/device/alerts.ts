@@ -23,7 +23,7 @@ const listAlertsExcept = (jobIds: string[]) =>
     alert => !jobIds.includes(alert.jobId),
   );
 
-const fireDueAlerts = () => {
+export const fireDueAlerts = (): void => {
   const { scheduledAlerts, firedAlerts, notificationPermission } =
     getDeviceState();
   const dueAlerts = scheduledAlerts.filter(
@@ -42,7 +42,6 @@ const fireDueAlerts = () => {
 
 export const startAlertTimer = (): void => {
   setInterval(fireDueAlerts, TIMER_INTERVAL_MS);
-  watchDeviceState('clockOffsetMs', fireDueAlerts);
 };
 
 export const alerts: Alerts = {
