@@ -5,7 +5,9 @@ from datetime import datetime
 from dev.demo.profiles import DEMO_PROFILES, SAMPLE_ADDRESSES
 from dev.fake_messaging import SentMessage
 from dev.fakes import CurrentFakes
+from vanward.jobs.tasks import learn_travel_factors
 from vanward.schemas import ApiModel, Instant, ItemList
+from vanward.web.dependencies import Context
 from vanward.web.routing import create_router
 
 router = create_router("dev")
@@ -53,3 +55,9 @@ def get_clock(fakes: CurrentFakes) -> ClockResponse:
 def set_clock(body: ClockRequest, fakes: CurrentFakes) -> ClockResponse:
     fakes.clock.set_time(body.now)
     return ClockResponse(now=fakes.clock())
+
+
+@router.post("/dev/travel-factors", status_code=204)
+def run_travel_learning(context: Context) -> None:
+    """Run the background task now, so that a test does not wait for its interval."""
+    learn_travel_factors(context)
