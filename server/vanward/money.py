@@ -1,5 +1,6 @@
 """Amounts are integers in the currency's minor unit."""
 
+import re
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
 
@@ -7,6 +8,7 @@ from babel import Locale
 from babel.numbers import format_currency, get_currency_precision, is_currency
 
 SUPPORTED_DECIMAL_COUNTS = (0, 2)
+LETTER_BEFORE_DIGIT = re.compile(r"(?<=[A-Za-z])(?=\d)")
 
 
 class TaxMode(StrEnum):
@@ -39,4 +41,6 @@ def convert_to_major_units(amount_cents: int, currency: str) -> Decimal:
 
 
 def format_money(amount_cents: int, currency: str, locale: Locale) -> str:
-    return format_currency(convert_to_major_units(amount_cents, currency), currency, locale=locale)
+    text = format_currency(convert_to_major_units(amount_cents, currency), currency, locale=locale)
+    # Babel omits CLDR's currency spacing, and would write "UYU1,980.00".
+    return LETTER_BEFORE_DIGIT.sub("\u00a0", text)
