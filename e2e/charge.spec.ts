@@ -245,3 +245,14 @@ test('a canceled charge can no longer be paid', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   expect((await getLatestPayment(owner)).status).toBe('canceled');
 });
+
+test("Charge on Home offers today's unpaid job", async ({ owner, phone }) => {
+  const { job } = await createCompletedJob(owner);
+  await phone.launch(owner);
+  await phone.press(/^Charge$/);
+
+  await phone.press('Charge that job');
+
+  await expect(phone.getText('Change amount')).toBeVisible();
+  expect(await showQrCode(phone, owner)).toMatchObject({ jobId: job.id });
+});

@@ -7,6 +7,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePendingCharge } from '../../hooks/usePendingCharge';
 import { useBusiness } from '../../hooks/useRecords';
 import type { Job } from '../../services/api/models';
+import { UnpaidJobNotice } from './UnpaidJobNotice';
 
 /** Explains why cards cannot be taken. Renders nothing when they can. */
 export const CardPaymentsNotice = () => {
@@ -46,6 +47,7 @@ export const ChargeNotices = ({ job }: { job?: Job }) => {
       ) : (
         <NeedsConnectionBanner message={t('charge.offline')} />
       )}
+      {!job && <UnpaidJobNotice />}
       {job?.paymentState === 'paid' && (
         <Banner tone="travel" message={t('charge.alreadyPaid')} />
       )}
