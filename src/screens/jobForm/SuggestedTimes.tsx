@@ -52,10 +52,13 @@ export const SuggestedTimes = ({
       {suggestions.map(({ start }) => {
         const [date, time] = [toDate(start), toClockTime(start)];
         const isThisWeek = countDaysBetween(today, date) < 7;
+        const day = isThisWeek
+          ? formatDate(date, 'weekdayShort')
+          : `${formatDate(date, 'short')},`;
         return (
           <Chip
             key={start}
-            label={`${formatDate(date, isThisWeek ? 'weekdayShort' : 'short')} ${formatTime(start)}`}
+            label={`${day} ${formatTime(start)}`}
             isSelected={date === values.date && time === values.time}
             isDisabled={!data}
             onPress={() => onSelect(date, time)}
