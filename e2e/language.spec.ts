@@ -3,7 +3,7 @@ import { devApi, expect, test, toInstant } from './support';
 test('a Spanish phone gets the app in Spanish', async ({ owner, phone }) => {
   await phone.launch(owner, { languageTag: 'es-UY' });
 
-  await expect(phone.getText('Buen día, Sam')).toBeVisible();
+  await expect(phone.getText('Agrega tu primer trabajo')).toBeVisible();
 });
 
 test('choosing Spanish translates the app and its messages to clients', async ({

@@ -85,6 +85,21 @@ test('On my way texts the arrival time to the client', async ({
     .toEqual([expect.stringMatching(/on the way.*9:[12]\d/is)]);
 });
 
+test('Home points out an earlier job until it is completed', async ({
+  owner,
+  phone,
+}) => {
+  await createSingleJob(owner, { start: toInstant('10:00', '2027-01-11') });
+  await phone.launch(owner);
+
+  await phone.press('Your Jan 11 job for Priya Nair is still open');
+  await phone.press(/^Complete$/);
+  await phone.press(/^Back$/);
+
+  await expect(phone.getText('No jobs today')).toBeVisible();
+  await expect(phone.getText('is still open')).toBeHidden();
+});
+
 test('completing a job can be undone', async ({ owner, phone }) => {
   const { job } = await createSingleJob(owner);
   await phone.launch(owner);

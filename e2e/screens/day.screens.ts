@@ -174,3 +174,21 @@ test('mileage', async ({ owner, phone, page }) => {
   await expect(phone.getText("This didn't load")).toBeVisible();
   await captureScreen(page, 'mileage-error');
 });
+
+test('jobs left open or unpaid', async ({ owner, phone, page }) => {
+  const client = await owner.createClient();
+  const service = await owner.createService();
+  await owner.createJob(client, service, toInstant('15:00', '2027-01-11'));
+  const job = await owner.createJob(client, service, toInstant('08:00'));
+  await owner.api.patch(`/jobs/${job.id}`, { status: 'completed' });
+  await phone.launch(owner);
+  await expect(phone.getText('is still open')).toBeVisible();
+  await captureScreen(page, 'home-open-job');
+
+  await phone.press(/^Charge$/);
+  await captureScreen(page, 'charge-unpaid-job');
+
+  await phone.press(/^Close$/);
+  await phone.press('is still open');
+  await captureScreen(page, 'job-left-open');
+});

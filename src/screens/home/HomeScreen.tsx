@@ -10,6 +10,7 @@ import { Agenda } from './Agenda';
 import { DayCard } from './DayCard';
 import { HomeHeader } from './HomeHeader';
 import { HomeNotices } from './HomeNotices';
+import { OpenJobNotice } from './OpenJobNotice';
 import { useRequestedNavigation } from './useRequestedNavigation';
 
 const COUNTDOWN_INTERVAL_MS = 10_000;
@@ -28,6 +29,7 @@ export const HomeScreen = () => {
       <HomeNotices />
       <DayCard now={now} today={today} progress={progress} />
       <ErrorBanner message={progress.errorMessage} />
+      <OpenJobNotice today={today} />
       <AccountPrompts today={today} />
       <ShortcutRow
         shortcuts={[

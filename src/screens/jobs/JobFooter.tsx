@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Columns, type ButtonProps } from '../../components';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { JobProgress } from '../../hooks/useJobProgress';
+import { useToday } from '../../hooks/useNow';
 import type { Job } from '../../services/api/models';
 import { isChargeable } from '../../utils/jobs';
 
@@ -16,6 +18,8 @@ export const JobFooter = ({
 }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const { toDate } = useFormatter();
+  const today = useToday();
 
   const charge: ButtonProps | null = isChargeable(job)
     ? {
@@ -44,13 +48,14 @@ export const JobFooter = ({
     label: t('day.action.bookAgain'),
     onPress: () => navigate('JobForm', { templateJobId: job.id }),
   };
+  const firstStep = toDate(job.end) < today ? complete : start;
 
   const actionsByStatus: Record<
     Job['status'],
     [ButtonProps | null, ButtonProps]
   > = {
-    scheduled: [charge, start],
-    en_route: [charge, start],
+    scheduled: [charge, firstStep],
+    en_route: [charge, firstStep],
     in_progress: [charge, complete],
     completed: charge ? [bookAgain, charge] : [null, bookAgain],
     canceled: [restore, bookAgain],
