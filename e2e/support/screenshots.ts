@@ -47,8 +47,12 @@ const applySettings = async (page: Page, settings: Settings) => {
     style.setProperty('--inset-top', `${insetTop}px`);
     style.setProperty('--inset-bottom', `${insetBottom}px`);
     classList.toggle('large-text', isTextLarge);
-    // Public pages have no simulated phone.
-    window.device?.updateState({ languageTag });
+    // Public pages have no simulated phone, and size their text in rem.
+    if (window.device) {
+      window.device.updateState({ languageTag });
+    } else {
+      style.fontSize = isTextLarge ? '150%' : '';
+    }
     return document.fonts.ready;
   }, settings);
   // A sheet measures its container only on a resize, so the insets have to change first.

@@ -243,6 +243,7 @@ export class SlotPicker {
     const message = createElement(
       'div',
       { class: 'card stack empty-state' },
+      getElement('empty-state-icon').content.cloneNode(true),
       createElement('p', {}, text),
     );
     if (!['noTimes', 'outside_service_area'].includes(reason)) {

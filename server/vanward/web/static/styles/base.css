@@ -9,6 +9,7 @@
   --background: #f6f8fb;
   --surface: #fff;
   --border: #e1e5e9;
+  --field-border: #c3cad4;
   --text: #17202c;
   --text-secondary: #586474;
   --primary: #1667d9;
@@ -29,6 +30,7 @@
     --background: #111418;
     --surface: #1c2027;
     --border: #303641;
+    --field-border: #48505e;
     --text: #f2f4f7;
     --text-secondary: #a4aebc;
     --primary: #6aabff;
@@ -131,6 +133,7 @@ button {
 
 .centered {
   text-align: center;
+  text-wrap: balance;
 }
 
 .multiline {

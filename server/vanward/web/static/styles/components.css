@@ -26,6 +26,7 @@
 }
 
 .card.rows {
+  container-type: inline-size;
   padding-block: 0;
 }
 
@@ -49,6 +50,13 @@
   border-radius: 50%;
   background: var(--primary-tint);
   color: var(--primary);
+}
+
+/* On a small phone or with large text, the row's text needs the room. */
+@container (max-width: 16.5rem) {
+  .row-icon {
+    display: none;
+  }
 }
 
 .row-text {
@@ -97,6 +105,7 @@
   gap: 8px;
   padding: 16px 0 8px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .result:only-child,

@@ -48,14 +48,19 @@
 
 .button-row {
   display: flex;
+  flex-wrap: wrap;
   gap: 12px;
+}
+
+.button-row > * {
+  flex: 1 1 8rem;
 }
 
 .text-button {
   display: inline-flex;
   flex: none;
   align-items: center;
-  justify-content: center;
+  justify-content: flex-end;
   min-width: 44px;
   min-height: 44px;
   color: var(--primary);
@@ -103,7 +108,7 @@ a:active {
   width: 100%;
   min-height: 52px;
   padding: 14px;
-  border: 1px solid var(--border);
+  border: 1px solid var(--field-border);
   border-radius: 12px;
   background: var(--surface);
   resize: vertical;
@@ -118,8 +123,9 @@ a:active {
   outline-offset: -1px;
 }
 
-.field [aria-invalid='true'] {
+.field :is(input, textarea)[aria-invalid='true'] {
   border-color: var(--error);
+  outline-color: var(--error);
 }
 
 .field-error {

@@ -32,7 +32,7 @@
   display: flex;
   flex-wrap: wrap;
   clear: both;
-  gap: 8px;
+  gap: 6px;
 }
 
 .tip-choice {
@@ -41,8 +41,8 @@
   flex: 1;
   place-content: center;
   min-height: 60px;
-  padding: 4px 6px;
-  border: 1px solid var(--border);
+  padding: 4px;
+  border: 1px solid var(--field-border);
   border-radius: 12px;
   background: var(--surface);
   font-weight: 600;

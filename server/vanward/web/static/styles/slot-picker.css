@@ -29,7 +29,8 @@
 .days {
   display: grid;
   grid-template-columns: repeat(7, minmax(0, 1fr));
-  min-height: 64px;
+  min-height: 4rem;
+  margin-bottom: 4px;
 }
 
 /* Keeps each day about 44 px wide on the narrowest phones. */
@@ -78,7 +79,7 @@
 }
 
 .times .choice {
-  border: 1px solid var(--border);
+  border: 1px solid var(--field-border);
   background: var(--surface);
   font-size: 0.9375rem;
 }
@@ -140,6 +141,19 @@
 .empty-state {
   padding-block: 24px;
   text-align: center;
+  text-wrap: balance;
+}
+
+.empty-state-icon {
+  display: grid;
+  align-self: center;
+  place-items: center;
+  width: 64px;
+  height: 64px;
+  border-radius: 50%;
+  background: var(--primary-tint);
+  color: var(--primary);
+  font-size: 24px;
 }
 
 @media (forced-colors: active) {

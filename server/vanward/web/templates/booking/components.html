@@ -45,6 +45,7 @@
   <div class="stack" id="times"></div>
   <p class="visually-hidden" id="slot-status" role="status"></p>
 </div>
+<template id="empty-state-icon"><span class="empty-state-icon">{{ icon('calendar-remove-outline') }}</span></template>
 <template id="recommended-icon">{{ icon('star-four-points') }}</template>
 <div class="action-bar">
   <button class="button" id="confirm-time" type="button" disabled>{{ t('booking.pickTime') }}</button>
