@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlexAlignType } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -14,6 +14,7 @@ const MAX_BAR_HEIGHT = 110;
 const MIN_BAR_HEIGHT = 3;
 const VALUE_HEIGHT = 20;
 const AXIS_HEIGHT = 22;
+const EDGE_RATIO = 0.07;
 export const CHART_HEIGHT = MAX_BAR_HEIGHT + VALUE_HEIGHT + AXIS_HEIGHT;
 
 export interface Bar {
@@ -25,7 +26,22 @@ export interface Bar {
   onPress: () => void;
 }
 
-const BarColumn = ({ bar, maxCents }: { bar: Bar; maxCents: number }) => {
+/** A centered value over a bar near the chart's edge would extend beyond the card. */
+const getValueAlignment = (index: number, barCount: number): FlexAlignType => {
+  const position = (index + 0.5) / barCount;
+  if (position < EDGE_RATIO) {
+    return 'flex-start';
+  }
+  return position > 1 - EDGE_RATIO ? 'flex-end' : 'center';
+};
+
+interface BarColumnProps {
+  bar: Bar;
+  maxCents: number;
+  valueAlignment: FlexAlignType;
+}
+
+const BarColumn = ({ bar, maxCents, valueAlignment }: BarColumnProps) => {
   const { colors } = useThemeTokens();
   const { formatMoney, formatPrice } = useFormatter();
   const { totalCents, isHighlighted } = bar;
@@ -49,7 +65,12 @@ const BarColumn = ({ bar, maxCents }: { bar: Bar; maxCents: number }) => {
       style={[styles.column, isHighlighted && styles.highlighted]}
     >
       {isHighlighted && (
-        <View style={styles.overflow}>
+        <View
+          style={[
+            styles.overflow,
+            { alignSelf: valueAlignment, alignItems: valueAlignment },
+          ]}
+        >
           <AppText
             variant="captionStrong"
             maxFontSizeMultiplier={1.2}
@@ -78,7 +99,12 @@ export const BarChart = ({ bars }: { bars: Bar[] }) => {
   return (
     <View style={styles.chart}>
       {bars.map((bar, index) => (
-        <BarColumn key={index} bar={bar} maxCents={maxCents} />
+        <BarColumn
+          key={index}
+          bar={bar}
+          maxCents={maxCents}
+          valueAlignment={getValueAlignment(index, bars.length)}
+        />
       ))}
     </View>
   );

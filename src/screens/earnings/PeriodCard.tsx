@@ -90,21 +90,9 @@ export const PeriodCard = ({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.summary}>
-          <AppText variant="detail" color="textSecondary">
-            {getRangeLabel(period)}
-          </AppText>
-          <View style={styles.total}>
-            {days ? (
-              <AppText variant="title">
-                {formatMoney(sumDays(days, period).totalCents)}
-              </AppText>
-            ) : (
-              <Skeleton width={130} height={32} />
-            )}
-            {changePercent ? <ChangeBadge percent={changePercent} /> : null}
-          </View>
-        </View>
+        <AppText variant="detail" color="textSecondary" style={styles.range}>
+          {getRangeLabel(period)}
+        </AppText>
         <IconButton
           variant="plain"
           icon="chevron-left"
@@ -119,6 +107,16 @@ export const PeriodCard = ({
           onPress={() => onStep(1)}
         />
       </View>
+      <View style={styles.total}>
+        {days ? (
+          <AppText variant="title">
+            {formatMoney(sumDays(days, period).totalCents)}
+          </AppText>
+        ) : (
+          <Skeleton width={130} height={32} />
+        )}
+        {changePercent ? <ChangeBadge percent={changePercent} /> : null}
+      </View>
       {days ? (
         <BarChart bars={bars} />
       ) : (
@@ -130,8 +128,14 @@ export const PeriodCard = ({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', marginRight: -spacing.md },
-  summary: { flex: 1 },
+  // The buttons' targets are taller than the line, and overlap the space around it.
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -spacing.md,
+    marginRight: -spacing.md,
+  },
+  range: { flex: 1 },
   total: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },
-  instructions: { gap: spacing.xs },
+  instructions: { gap: spacing.sm },
   status: {
     flexDirection: 'row',
     alignItems: 'center',
