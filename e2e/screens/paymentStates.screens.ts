@@ -36,21 +36,23 @@ test('earnings without the server', async ({ owner, phone, page }) => {
   await owner.enablePayouts();
   await createPayment(owner, { method: 'cash' });
   await phone.launch(owner);
-  await page.route(`${API_URL}/{earnings,payments}*`, () => {});
   await phone.openTab('Earnings');
-  await captureScreen(page, 'earnings-loading');
-
-  await page.route(`${API_URL}/{earnings,payments}*`, route => route.abort());
-  await phone.openTab('Month');
-  await captureScreen(page, 'earnings-error');
-
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await phone.openTab('Year');
   await phone.press(/^Unpaid/);
   await captureScreen(page, 'earnings-unpaid-empty');
   await phone.press('Back');
   await phone.setOffline(true);
   await captureScreen(page, 'earnings-offline');
+  await phone.setOffline(false);
+
+  // Earlier years are older than the payments that the phone has cached.
+  await phone.openTab('Year');
+  await page.route(`${API_URL}/{earnings,payments}*`, () => {});
+  await phone.press('Previous year');
+  await captureScreen(page, 'earnings-loading');
+  await page.route(`${API_URL}/{earnings,payments}*`, route => route.abort());
+  await phone.press('Previous year');
+  await phone.getText("This didn't load").first().waitFor();
+  await captureScreen(page, 'earnings-error');
 });
 
 test('payouts and plan without the server', async ({ owner, phone, page }) => {

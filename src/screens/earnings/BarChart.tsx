@@ -14,7 +14,7 @@ const MAX_BAR_HEIGHT = 110;
 const MIN_BAR_HEIGHT = 3;
 const VALUE_HEIGHT = 20;
 const AXIS_HEIGHT = 22;
-const EDGE_RATIO = 0.07;
+const EDGE_RATIO = 0.08;
 export const CHART_HEIGHT = MAX_BAR_HEIGHT + VALUE_HEIGHT + AXIS_HEIGHT;
 
 export interface Bar {
