@@ -104,6 +104,28 @@ test('add-ons change the duration and the price', async ({
     .toMatchObject([{ priceCents: 21000, addOns: [{ name: 'SUV' }] }]);
 });
 
+test('the duration can differ from that of the service', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  await owner.createService();
+  await owner.createClient();
+  await phone.launch(owner);
+  await startJobFor(phone, 'Priya Nair');
+  await pickStart(phone, '13:00');
+
+  await phone.press('Duration: ');
+  await page.getByRole('combobox', { name: 'Hours' }).selectOption('2');
+  await page.getByRole('combobox', { name: 'Minutes' }).selectOption('10');
+  await phone.press('Done');
+  await phone.press('Save job');
+
+  await expect
+    .poll(() => listJobs(owner))
+    .toMatchObject([{ end: '2027-01-12T18:10:00Z' }]);
+});
+
 test('a repeat lists its conflicts before it is saved', async ({
   owner,
   phone,

@@ -102,6 +102,10 @@ test('job form', async ({ owner, phone, page }) => {
   await captureScreen(page, 'job-form-address');
   await phone.press('Done');
 
+  await phone.press('Duration: ');
+  await captureScreen(page, 'job-form-duration');
+  await phone.press('Done');
+
   await phone.press('Repeat: ');
   await page.getByRole('radio', { name: 'Every 2 weeks' }).click();
   await phone.setOffline(true);

@@ -23,6 +23,8 @@ export interface SheetProps {
   title?: string;
   /** Fills the screen for children that scroll by themselves, such as a BottomSheetFlatList. */
   isFullHeight?: boolean;
+  /** Leaves vertical drags to children such as a picker wheel. The handle still moves the sheet. */
+  hasOwnGestures?: boolean;
 }
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -52,6 +54,7 @@ const PresentedSheet = ({
   onClose,
   title,
   isFullHeight = false,
+  hasOwnGestures = false,
   children,
 }: PropsWithChildren<SheetProps>) => {
   const { t } = useTranslation();
@@ -96,6 +99,7 @@ const PresentedSheet = ({
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + spacing.md}
+      enableContentPanningGesture={!hasOwnGestures}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       animationConfigs={ANIMATION}
