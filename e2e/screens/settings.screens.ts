@@ -66,7 +66,7 @@ test('settings on the free plan, with long names', async ({
 
 test('learned drive times', async ({ owner, phone, page }) => {
   // The server learns this factor in the background, after five timed drives.
-  await page.route(`${API_URL}/sync`, async route => {
+  await page.route(`${API_URL}/sync*`, async route => {
     const response = await route.fetch();
     const changes = await response.json();
     changes.business.travelFactor = 1.15;
