@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Columns,
-  ErrorState,
   LinkButton,
   SectionHeader,
   SegmentedControl,
@@ -62,19 +62,26 @@ export const EarningsReport = () => {
         value={unit}
         onChange={newUnit => showPeriod(newUnit, 0)}
       />
-      {!days && error ? (
-        <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
-      ) : (
-        <PeriodCard
-          unit={unit}
-          period={period}
-          previousPeriod={previousPeriod}
-          days={days}
-          selectedRange={selectedRange}
-          onSelect={setSelectedRange}
-          onStep={step => showPeriod(unit, offset + step)}
-        />
-      )}
+      <PeriodCard
+        unit={unit}
+        period={period}
+        previousPeriod={previousPeriod}
+        days={days}
+        selectedRange={selectedRange}
+        onSelect={setSelectedRange}
+        onStep={step => showPeriod(unit, offset + step)}
+        errorBanner={
+          !days &&
+          error && (
+            <Banner
+              tone="neutral"
+              icon="cloud-alert-outline"
+              message={getErrorMessage(error)}
+              action={{ label: t('common.retry'), onPress: refetch }}
+            />
+          )
+        }
+      />
       <Columns>
         <StatTile
           label={t('earnings.tips')}

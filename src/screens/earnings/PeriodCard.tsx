@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -50,6 +51,8 @@ interface PeriodCardProps {
   previousPeriod: DateRange;
   /** Undefined while loading. */
   days: DayTotal[] | undefined;
+  /** Replaces the total and the chart. The buttons stay, so that another period can be chosen. */
+  errorBanner?: ReactNode;
   selectedRange: DateRange | null;
   onSelect: (range: DateRange | null) => void;
   onStep: (step: -1 | 1) => void;
@@ -60,6 +63,7 @@ export const PeriodCard = ({
   period,
   previousPeriod,
   days,
+  errorBanner,
   selectedRange,
   onSelect,
   onStep,
@@ -107,20 +111,26 @@ export const PeriodCard = ({
           onPress={() => onStep(1)}
         />
       </View>
-      <View style={styles.total}>
-        {days ? (
-          <AppText variant="title">
-            {formatMoney(sumDays(days, period).totalCents)}
-          </AppText>
-        ) : (
-          <Skeleton width={130} height={32} />
-        )}
-        {changePercent ? <ChangeBadge percent={changePercent} /> : null}
-      </View>
-      {days ? (
-        <BarChart bars={bars} />
+      {errorBanner ? (
+        <View style={styles.error}>{errorBanner}</View>
       ) : (
-        <Skeleton height={CHART_HEIGHT} radius={radii.control} />
+        <>
+          <View style={styles.total}>
+            {days ? (
+              <AppText variant="title">
+                {formatMoney(sumDays(days, period).totalCents)}
+              </AppText>
+            ) : (
+              <Skeleton width={130} height={32} />
+            )}
+            {changePercent ? <ChangeBadge percent={changePercent} /> : null}
+          </View>
+          {days ? (
+            <BarChart bars={bars} />
+          ) : (
+            <Skeleton height={CHART_HEIGHT} radius={radii.control} />
+          )}
+        </>
       )}
     </Card>
   );
@@ -135,6 +145,7 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.md,
     marginRight: -spacing.md,
   },
+  error: { marginTop: spacing.xs },
   range: { flex: 1 },
   total: {
     flexDirection: 'row',
