@@ -1,7 +1,7 @@
 /** The one write path for jobs: store the mutation, send it, and report a prompt refusal inline. */
 import { nanoid } from '@reduxjs/toolkit';
 
-import type { ApiFailure } from '../services/api/errors';
+import { STORAGE_FAILURE, type ApiFailure } from '../services/api/errors';
 import type { JobCreate, JobPatch, SeriesScope } from '../services/api/models';
 import { copyJson } from '../utils/json';
 import { toIsoString } from '../utils/time';
@@ -21,12 +21,6 @@ export type JobWriteResult =
   | { status: 'refused'; error: ApiFailure };
 
 type JobThunk = AppThunk<Promise<JobWriteResult>>;
-
-const STORAGE_FAILURE: ApiFailure = {
-  code: 'storage_failed',
-  params: {},
-  status: null,
-};
 
 const summarizeJob = (state: RootState, change: JobChange) => {
   if (change.type === 'create') {

@@ -1,4 +1,8 @@
-import { catchApiError } from '../services/api/errors';
+import {
+  ApiError,
+  catchApiError,
+  STORAGE_FAILURE,
+} from '../services/api/errors';
 import type { Schemas } from '../services/api/models';
 import { accountLoaded, type Account } from './accountLoaded';
 import { preferencesChanged } from './preferencesSlice';
@@ -35,12 +39,19 @@ export const restoreState =
 export const signIn =
   ({ token, ...account }: Schemas['VerifyResponse']): AppThunk =>
   async (dispatch, _getState, { persistence, services, syncEngine }) => {
-    // The stored account is written first, so that the new token never meets the previous user.
-    await services.secureStorage.clear();
-    await persistence.save();
-    await dispatch(loadAccount(account, token));
-    await persistence.save();
-    await services.secureStorage.write(token);
+    try {
+      // The stored account is written first, so that the new token never meets the previous user.
+      await services.secureStorage.clear();
+      await persistence.save();
+      await dispatch(loadAccount(account, token));
+      await persistence.save();
+      await services.secureStorage.write(token);
+    } catch (error) {
+      throw new ApiError(
+        `storing the session failed: ${String(error)}`,
+        STORAGE_FAILURE,
+      );
+    }
     await syncEngine.synchronize();
     dispatch(sessionStarted());
   };

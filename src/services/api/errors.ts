@@ -10,6 +10,12 @@ export interface ApiFailure {
   status: number | null;
 }
 
+export const STORAGE_FAILURE: ApiFailure = {
+  code: 'storage_failed',
+  params: {},
+  status: null,
+};
+
 export type ApiResult<Data> =
   { ok: true; data: Data } | { ok: false; error: ApiFailure };
 

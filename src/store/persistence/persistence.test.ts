@@ -115,6 +115,15 @@ test('an unreadable token counts as an expired session', async () => {
   expect(store.getState().session.status).toBe('expired');
 });
 
+test('a token that cannot be stored fails the sign-in with a cause', async () => {
+  const services = createTestServices();
+  services.secureStorage.write = () => Promise.reject(new Error('disk full'));
+
+  await expect(createSignedInStore(services)).rejects.toMatchObject({
+    code: 'storage_failed',
+  });
+});
+
 test('an unreadable cache is discarded, and the queue is kept', async () => {
   const { services, store, entries } = await createUsedPhone();
   entries.set('user:user-1:cache:jobs:0', '[{"id":');
