@@ -22,15 +22,17 @@ export const ClientRow = ({
   onPress,
 }: ClientRowProps) => {
   const { formatPhone } = useFormatter();
-  const contact = client.phoneE164
-    ? formatPhone(client.phoneE164).replaceAll(' ', NO_BREAK_SPACE)
-    : client.email;
-  const details = [client.address?.text, contact].filter(Boolean).join(' · ');
+  const describeContact = () => {
+    const contact = client.phoneE164
+      ? formatPhone(client.phoneE164).replaceAll(' ', NO_BREAK_SPACE)
+      : client.email;
+    return [client.address?.text, contact].filter(Boolean).join(' · ');
+  };
 
   return (
     <ListRow
       title={client.name}
-      subtitle={subtitle ?? details}
+      subtitle={subtitle ?? describeContact()}
       leading={<Avatar name={client.name} />}
       trailing={trailing}
       onPress={onPress}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,7 @@ import { summarizeActivity } from '../../utils/clientActivity';
 import { buildListItems, type ClientListItem } from '../../utils/clientSearch';
 import { ClientActivityRow } from './ClientActivityRow';
 
-const ClientList = ({ query }: { query: string }) => {
+const ClientList = memo(({ query }: { query: string }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { refresh } = useRefresh();
@@ -84,7 +84,7 @@ const ClientList = ({ query }: { query: string }) => {
       }
     />
   );
-};
+});
 
 export const ClientsScreen = () => {
   const { t } = useTranslation();
@@ -92,6 +92,8 @@ export const ClientsScreen = () => {
   const { refresh } = useRefresh();
   const hasClients = useClients().length > 0;
   const [query, setQuery] = useState('');
+  // The typed letter appears first, and the list follows.
+  const listQuery = useDeferredValue(query.trim());
   const openForm = () => navigation.navigate('ClientForm');
   const openImport = () => navigation.navigate('ClientImport');
 
@@ -146,7 +148,7 @@ export const ClientsScreen = () => {
           onChangeText={setQuery}
         />
       </View>
-      <ClientList query={query.trim()} />
+      <ClientList query={listQuery} />
     </Screen>
   );
 };
