@@ -117,3 +117,11 @@ def test_delete_of_this_and_later_keeps_earlier_repeats(owner, series):
     owner.delete(f"/jobs/{series[1]['id']}", params={"scope": "this_and_later"})
 
     assert list_june_jobs(owner) == series[:1]
+
+
+def test_insert_routes_no_leg_that_it_leaves_unchanged(owner, route_planner, afternoon_job):
+    route_planner.set_minutes(BASE_ADDRESS, build_address(2), 55)
+
+    owner.create_job("16:00")
+
+    assert owner.get_job(afternoon_job)["travelFromPrevMin"] == 30

@@ -40,7 +40,7 @@ def build_conflict_response(stop: Stop, conflict: Conflict) -> ConflictResponse:
 class ScheduleChange:
     """The schedule after `removed` stops are replaced by `added` ones.
 
-    Creating one routes the affected days. Create it once before lock_business(), so that the
+    Creating one routes the affected legs. Create it once before lock_business(), so that the
     second one, under the lock, finds its legs in `travel`.
     """
 
@@ -55,7 +55,9 @@ class ScheduleChange:
         self.schedule = schedule.replace_stops({stop.id for stop in removed}, added)
         self.travel = travel
         self.added = list(added)
-        self.legs = list(self.schedule.iterate_legs(days))
+        # Without a change, the caller is recalculating every drive.
+        unaffected_legs = set(schedule.iterate_legs(days)) if removed or added else set()
+        self.legs = [leg for leg in self.schedule.iterate_legs(days) if leg not in unaffected_legs]
         travel.load_legs((origin, stop.point) for origin, stop in self.legs)
 
     def list_conflicts(self) -> list[ConflictResponse]:
