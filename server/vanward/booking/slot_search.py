@@ -5,7 +5,7 @@ from datetime import date, datetime
 
 from sqlalchemy.orm import Session
 
-from vanward.booking.schemas import PublicSlot, PublicSlotList
+from vanward.booking.schemas import PublicSlotList
 from vanward.businesses.models import Business
 from vanward.errors import ConflictError, ErrorCode
 from vanward.geo.travel import Point
@@ -48,21 +48,21 @@ class SlotSearch:
         schedule, slots = self.find_slots(days[0], days[-1])
         earliest_start = availability.get_earliest_start(self.now)
         recommended_starts = recommend_starts(schedule, slots, self.request.duration_min)
-        return PublicSlotList(
-            items=[
-                PublicSlot(
-                    start=slot.start,
-                    day=schedule.get_day(slot.start),
-                    is_recommended=slot.start in recommended_starts,
-                )
-                for slot in slots
-            ],
-            open_days=[
-                day
-                for day in days
-                if any(end > earliest_start for _, end in list_windows(availability, day, zone))
-            ],
-        )
+        items = [
+            {
+                "start": slot.start,
+                "day": schedule.get_day(slot.start),
+                "is_recommended": slot.start in recommended_starts,
+            }
+            for slot in slots
+        ]
+        open_days = [
+            day
+            for day in days
+            if any(end > earliest_start for _, end in list_windows(availability, day, zone))
+        ]
+        # One validation call is much faster than one for each of a month's slots.
+        return PublicSlotList.model_validate({"items": items, "open_days": open_days})
 
     def require_slot(self, start: datetime) -> Schedule:
         """Refuse `start` unless it would be listed. Return the schedule that it fits into."""
