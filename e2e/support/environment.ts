@@ -3,7 +3,13 @@ import path from 'node:path';
 
 const API_PORT = Number(process.env.PORT ?? 8000);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? API_PORT + 1);
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page with much less work than the full browser.
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** When set, tests use the API and preview of a running `npm run dev`. */
 export const SHOULD_REUSE_SERVERS = Boolean(process.env.REUSE_SERVERS);
