@@ -83,6 +83,8 @@ def create_database_engine(database_url: str, pool_size: int = 5, max_overflow: 
         pool_size=pool_size,
         max_overflow=max_overflow,
         pool_use_lifo=True,
+        # Replaces the connections that a database restart closed, instead of failing a request.
+        pool_pre_ping=True,
         # Several times as fast as json.loads, and every job has two JSONB columns.
         json_deserializer=from_json,
         # Parameters hold contact details, which must not reach the logs through exceptions.
