@@ -53,12 +53,9 @@ html.framed {
 }
 
 /* Approximates a phone's large text setting, which does not scale icons or tab labels. */
-html.large-text {
-  text-size-adjust: 150%;
-}
-
-html.large-text :is([aria-hidden='true'], [role='tablist']) {
-  text-size-adjust: 100%;
+/* Screenshots set --max-text-size from a text's maxFontSizeMultiplier. */
+html.large-text [dir] {
+  text-size-adjust: var(--max-text-size, 200%);
 }
 
 .date-time-picker {

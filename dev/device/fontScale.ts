@@ -1,7 +1,7 @@
 import { Dimensions, type ScaledSize } from 'react-native';
 
 /** Equals `text-size-adjust` in preview.css. */
-const LARGE_FONT_SCALE = 1.5;
+const LARGE_FONT_SCALE = 2;
 
 /** Reports the `large-text` class as `fontScale`, which react-native-web always sets to 1. */
 export const installFontScale = (): void => {

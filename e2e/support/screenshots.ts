@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { applyFontScaleLimits, setLongNames } from './textVariants';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const MAP_TIMEOUT_MS = 60_000;
 const INSET_TRANSITION_MS = 120;
@@ -13,6 +15,7 @@ const DEFAULT_SETTINGS = {
   insetBottom: 24,
   colorScheme: 'light' as 'light' | 'dark',
   isTextLarge: false,
+  hasLongNames: false,
   languageTag: 'en-US',
 };
 
@@ -20,9 +23,10 @@ type Settings = typeof DEFAULT_SETTINGS;
 
 const VARIANTS: Record<string, Partial<Settings>> = {
   light: {},
-  dark: { colorScheme: 'dark' },
+  dark: { colorScheme: 'dark', width: 430, height: 932, insetTop: 59 },
   small: { width: 320, height: 568, insetTop: 20, insetBottom: 0 },
   large: { isTextLarge: true },
+  long: { hasLongNames: true },
   spanish: { languageTag: 'es-UY' },
 };
 
@@ -51,7 +55,7 @@ const applySettings = async (page: Page, settings: Settings) => {
     if (window.device) {
       window.device.updateState({ languageTag });
     } else {
-      style.fontSize = isTextLarge ? '150%' : '';
+      style.fontSize = isTextLarge ? '200%' : '';
     }
     return document.fonts.ready;
   }, settings);
@@ -61,6 +65,7 @@ const applySettings = async (page: Page, settings: Settings) => {
     width: settings.width,
     height: settings.height,
   });
+  await setLongNames(page, settings.hasLongNames);
 };
 
 /** A map's page sets `data-streets` once it has drawn its tiles or given up. */
@@ -78,6 +83,7 @@ const saveStableScreenshot = async (page: Page, path: string) => {
   await waitForMaps(page);
   let previousImage: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+    await applyFontScaleLimits(page);
     await page.waitForTimeout(ATTEMPT_INTERVAL_MS);
     const image = await page.screenshot({ path, animations: 'disabled' });
     if (previousImage?.equals(image)) {
