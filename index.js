@@ -6,6 +6,7 @@ import NativePicker, {
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
 import * as documentPicker from '@react-native-documents/picker';
+import * as keepAwake from '@sayem314/react-native-keep-awake';
 import {
   AppRegistry,
   Linking,
@@ -30,6 +31,7 @@ import { createConnectivity } from './src/services/native/connectivity';
 import { createExternalApps } from './src/services/native/externalApps';
 import { createFiles } from './src/services/native/files';
 import { createIosDateTimePicker } from './src/services/native/iosDateTimePicker';
+import { createKeepAwake } from './src/services/native/keepAwake';
 import { getDeviceLocale } from './src/services/native/locale';
 import { createLocation } from './src/services/native/location';
 import { createSecureStorage } from './src/services/native/secureStorage';
@@ -66,6 +68,7 @@ const services = {
     share: Share,
     platform,
   }),
+  keepAwake: createKeepAwake(keepAwake),
   DateTimePicker:
     platform === 'android'
       ? createAndroidDateTimePicker(DateTimePickerAndroid)

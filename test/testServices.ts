@@ -15,6 +15,7 @@ export interface TestPhone {
   now: number;
   permissions: AlertPermissions;
   position: Coordinates | null;
+  isKeptAwake: boolean;
   storedEntries: Map<string, string>;
   pendingAlerts: Map<string, LeaveAlert & { isExact: boolean }>;
   setConnected(isConnected: boolean): void;
@@ -61,6 +62,7 @@ export const createTestServices = (
     now: TEST_NOW,
     permissions: { notifications: 'granted', areExactAlarmsAllowed: true },
     position: null,
+    isKeptAwake: false,
     storedEntries: new Map(),
     pendingAlerts: new Map(),
     setConnected: value => {
@@ -123,6 +125,14 @@ export const createTestServices = (
       openDirections: doNothing,
       openAppSettings: doNothing,
       shareText: doNothing,
+    },
+    keepAwake: {
+      activate: () => {
+        phone.isKeptAwake = true;
+      },
+      deactivate: () => {
+        phone.isKeptAwake = false;
+      },
     },
     DateTimePicker: () => null,
     WebContent: () => null,

@@ -81,6 +81,10 @@ export const browserServices: DeviceServices = {
     openAppSettings: () => recordExternalAction('settings', 'Vanward'),
     shareText: text => recordExternalAction('share', text),
   },
+  keepAwake: {
+    activate: () => updateDeviceState({ isKeptAwake: true }),
+    deactivate: () => updateDeviceState({ isKeptAwake: false }),
+  },
   DateTimePicker,
   WebContent,
   initialSafeAreaMetrics: null,

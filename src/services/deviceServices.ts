@@ -118,6 +118,12 @@ export interface ExternalApps {
   shareText(text: string): Promise<void>;
 }
 
+/** While active, the screen neither dims nor locks. */
+export interface KeepAwake {
+  activate(): void;
+  deactivate(): void;
+}
+
 /** Values are wall-clock strings, so that the phone's time zone cannot shift them. */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -148,6 +154,7 @@ export interface DeviceServices {
   location: Location;
   files: Files;
   externalApps: ExternalApps;
+  keepAwake: KeepAwake;
   /** Open while mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   WebContent: ComponentType<WebContentProps>;

@@ -19,6 +19,7 @@ import {
   QrCode,
 } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useBusiness } from '../../hooks/useRecords';
 import type { Payment } from '../../services/api/models';
 import { spacing } from '../../theme';
@@ -59,6 +60,7 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { textLink, isTexting } = useTextLink();
+  useKeepAwake();
 
   const sendLink = async () => {
     if (await textLink(payment)) {
