@@ -16,6 +16,8 @@ export interface AppTextProps extends TextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+/** For text that shares one line with controls, such as a header's title. */
+export const MAX_COMPACT_FONT_SCALE = 1.5;
 
 /** Text that is already large needs less scaling to stay readable. */
 const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {

@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, tones, useThemeTokens, type Tone } from '../theme';
+import {
+  radii,
+  spacing,
+  tones,
+  typography,
+  useThemeTokens,
+  type Tone,
+} from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
 
 interface BannerProps {
   tone?: Tone;
@@ -36,10 +44,13 @@ export const Banner = ({
   // A neutral banner has the colors of a disabled button, so its title and link are darker.
   const emphasis = tone === 'neutral' ? 'text' : foreground;
   const style = [styles.banner, { backgroundColor: colors[background] }];
+  const lineHeight = typography.detail.lineHeight * useFontScale();
 
   const content = (
     <>
-      <Icon name={icon} color={foreground} />
+      <View style={[styles.icon, { minHeight: lineHeight }]}>
+        <Icon name={icon} color={foreground} />
+      </View>
       <AppText variant="detail" color={foreground} style={styles.text}>
         {title ? (
           <AppText variant="label" color={emphasis}>
@@ -96,6 +107,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.control,
   },
+  icon: { alignSelf: 'flex-start', justifyContent: 'center' },
   text: { flex: 1 },
   link: { textDecorationLine: 'underline' },
 });

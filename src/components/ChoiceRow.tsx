@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { DetailText } from './DetailText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
@@ -46,11 +47,7 @@ export const ChoiceRow = ({
     )}
     <View style={styles.text}>
       <AppText variant="bodyStrong">{label}</AppText>
-      {description ? (
-        <AppText variant="detail" color="textSecondary">
-          {description}
-        </AppText>
-      ) : null}
+      {description ? <DetailText>{description}</DetailText> : null}
     </View>
     <Icon
       name={INDICATOR_ICONS[role][isSelected ? 'selected' : 'unselected']}

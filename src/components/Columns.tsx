@@ -1,7 +1,8 @@
 import { Children, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+import { useFontScale } from './useFontScale';
 
 interface ColumnsProps {
   /** Narrower columns wrap onto another line. Grows with the text size. */
@@ -13,8 +14,7 @@ export const Columns = ({
   minColumnWidth = 130,
   children,
 }: PropsWithChildren<ColumnsProps>) => {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = minColumnWidth * fontScale;
+  const flexBasis = minColumnWidth * useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(

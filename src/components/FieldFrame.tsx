@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes } from '../theme';
 import { AppText } from './AppText';
+import { DetailText } from './DetailText';
 
 export interface FieldFrameProps {
   label?: string;
@@ -26,11 +27,7 @@ export const FieldFrame = ({
         {error}
       </AppText>
     ) : null}
-    {hint && !error ? (
-      <AppText variant="detail" color="textSecondary">
-        {hint}
-      </AppText>
-    ) : null}
+    {hint && !error ? <DetailText>{hint}</DetailText> : null}
   </View>
 );
 

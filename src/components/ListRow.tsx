@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { spacing, type ColorName, type Tone } from '../theme';
 import { AppText } from './AppText';
+import { DetailText } from './DetailText';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
 
 export interface ListRowProps {
   title: string;
@@ -23,6 +25,9 @@ export interface ListRowProps {
   accessibilityLabel?: string;
 }
 
+/** The text's share of the width, which grows with its size. A wider `trailing` wraps below it. */
+const MIN_TEXT_PERCENT = 35;
+
 export const ListRow = ({
   title,
   titleColor,
@@ -38,24 +43,23 @@ export const ListRow = ({
   accessibilityLabel,
 }: ListRowProps) => {
   const isNarrow = useIsNarrow();
+  const textPercent = MIN_TEXT_PERCENT * useFontScale();
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <AppText
-          variant="bodyStrong"
-          color={titleColor}
-          numberOfLines={isNarrow ? 3 : 2}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="detail" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: `${textPercent}%` }]}>
+          <AppText
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={isNarrow ? 3 : 2}
+          >
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? <DetailText>{subtitle}</DetailText> : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
 
@@ -82,6 +86,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1 },
   disabled: { opacity: 0.5 },
 });

@@ -14,6 +14,7 @@ import { AppText } from './AppText';
 import { Banner, ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Columns } from './Columns';
+import { DetailText, joinDetails } from './DetailText';
 import { Sheet } from './Sheet';
 
 interface RefusedJobProps {
@@ -33,9 +34,9 @@ const RefusedJob = ({ jobId, mutations, onAction }: RefusedJobProps) => {
   return (
     <View style={styles.job}>
       {summary && (
-        <AppText variant="bodyStrong">
-          {summary.clientName} · {formatDateTime(summary.start)}
-        </AppText>
+        <DetailText variant="bodyStrong" color="text">
+          {joinDetails([summary.clientName, formatDateTime(summary.start)])}
+        </DetailText>
       )}
       <ErrorBanner message={refusal && getErrorMessage(refusal)} />
       {mutations.flatMap(describeMutation).map(({ label, value }, index) => (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 
 interface ScreenHeaderProps {
@@ -60,7 +60,7 @@ export const ScreenHeader = ({
             variant="heading"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -73,7 +73,7 @@ export const ScreenHeader = ({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

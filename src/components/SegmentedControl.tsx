@@ -1,7 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -49,7 +49,7 @@ export const SegmentedControl = <Value extends string>({
                 variant={isFilled ? 'label' : 'bodyStrong'}
                 color={isSelected ? selectedColor : 'textSecondary'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {option.label}
               </AppText>

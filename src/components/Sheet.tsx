@@ -1,19 +1,19 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackPress } from '../hooks/useAndroidBackPress';
 import { createThemedStyles, radii, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -72,14 +72,25 @@ const PresentedSheet = ({
     };
   }, []);
 
-  useAndroidBackPress(() => modalRef.current?.dismiss());
+  useAndroidBackPress(onClose);
 
-  // The content stays on screen while the sheet slides out, and must not act on a second tap.
-  const isClosed = () => !isMountedRef.current;
+  const dialogProps: ViewProps = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': title,
+    onAccessibilityEscape: onClose,
+    // The content stays on screen while the sheet slides out, and must not act on a second tap.
+    onStartShouldSetResponderCapture: () => !isMountedRef.current,
+  };
 
   const header = title ? (
     <View style={styles.header}>
-      <AppText role="heading" variant="heading" style={styles.fill}>
+      <AppText
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.fill}
+      >
         {title}
       </AppText>
       <IconButton
@@ -111,30 +122,17 @@ const PresentedSheet = ({
       onDismiss={() => isMountedRef.current && onClose()}
     >
       {isFullHeight ? (
-        <View
-          role="dialog"
-          onStartShouldSetResponderCapture={isClosed}
-          aria-modal
-          aria-label={title}
-          style={styles.fill}
-        >
+        <View {...dialogProps} style={styles.fill}>
           {header}
           {children}
         </View>
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            onStartShouldSetResponderCapture={isClosed}
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            style={{ paddingBottom: Math.max(insets.bottom, spacing.lg) }}
-          >
+        <SheetScrollView>
+          <View {...dialogProps}>
             {header}
             <View style={styles.content}>{children}</View>
           </View>
-        </BottomSheetScrollView>
+        </SheetScrollView>
       )}
     </BottomSheetModal>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -28,7 +28,7 @@ export const ShortcutRow = ({ shortcuts }: { shortcuts: Shortcut[] }) => (
           variant="captionStrong"
           color={isDisabled ? 'textSecondary' : 'text'}
           align="center"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.label}
         >
           {label}

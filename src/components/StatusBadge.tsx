@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, tones, useThemeTokens, type Tone } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 interface StatusBadgeProps {
@@ -24,7 +24,7 @@ export const StatusBadge = ({
         variant="captionStrong"
         color={foreground}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}
       </AppText>

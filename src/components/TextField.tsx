@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, fonts, sizes, useThemeTokens } from '../theme';
-import { MAX_FONT_SCALE } from './AppText';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from './AppText';
 import {
   FieldFrame,
   useFieldBoxStyles,
@@ -105,6 +105,7 @@ export const SearchField = (props: SearchFieldProps) => {
       isLabelHidden
       icon="magnify"
       placeholder={props.label}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       autoCorrect={false}
       autoCapitalize="none"
       returnKeyType="search"

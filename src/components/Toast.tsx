@@ -68,10 +68,10 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-/** Mounted once, above the navigator. */
+/** Mounted once, above the navigator. A toast appears below the header, clear of its buttons. */
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.xs} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.header} />;
 };
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({

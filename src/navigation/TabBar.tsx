@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText, Icon, Touchable, type IconName } from '../components';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { createThemedStyles, sizes } from '../theme';
 import type { TabParamList } from './routes';
 
@@ -21,6 +22,7 @@ const TAB_ICONS: Record<
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
 
   if (useIsKeyboardVisible()) {
     return null;
@@ -57,6 +59,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
+              style={isNarrow && styles.narrowLabel}
             >
               {t(`common.tabs.${name}`)}
             </AppText>
@@ -82,4 +85,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: 8,
     paddingBottom: 4,
   },
+  narrowLabel: { fontSize: 11, letterSpacing: -0.2 },
 }));

@@ -12,7 +12,12 @@ export const spacing = {
 
 export const radii = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
 
-export const sizes = { control: 52, touchTarget: 44, iconCircle: 40 } as const;
+export const sizes = {
+  header: 56,
+  control: 52,
+  touchTarget: 44,
+  iconCircle: 40,
+} as const;
 
 /** One family per weight: Android ignores a bundled font when `fontWeight` is set. */
 export const fonts = {

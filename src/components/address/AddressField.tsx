@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { joinDetails } from '../DetailText';
 import { SelectField } from '../SelectField';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
@@ -68,12 +69,10 @@ export const AddressField = <Values extends FieldValues>({
   const { address } = input;
   const error = fieldState.error?.message;
 
-  const addressDetails = [
+  const addressDetails = joinDetails([
     address?.locality,
     address && isApproximate(address) && t('address.approximateLocation'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const hasUnchosenText = findAddressError(input, true) !== null;
 
   const searchProps = {

@@ -1,10 +1,11 @@
-import { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useRef, type ComponentProps } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { spacing } from '../../theme';
+import { SheetScrollView } from '../SheetScrollView';
 import { AddressSearch } from './AddressSearch';
 
 export const AddressSheetContent = (
@@ -25,15 +26,12 @@ export const AddressSheetContent = (
   );
 
   return (
-    <BottomSheetScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <SheetScrollView contentStyle={styles.content}>
       <AddressSearch {...props} isLabelHidden inputRef={inputRef} />
-    </BottomSheetScrollView>
+    </SheetScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.gutter, paddingTop: spacing.xs },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 });

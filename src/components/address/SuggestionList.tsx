@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { ListCard } from '../Card';
+import { joinDetails } from '../DetailText';
 import { ListRow } from '../ListRow';
 import { isApproximate, type AddressSuggestion } from './addressInput';
 
@@ -19,7 +20,7 @@ export const SuggestionRow = ({ suggestion, onPress }: SuggestionRowProps) => {
   return (
     <ListRow
       title={formatAddress(suggestion)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       icon={isExact ? 'map-marker-outline' : 'map-marker-radius-outline'}
       tone={isExact ? 'primary' : 'travel'}
       trailing={null}

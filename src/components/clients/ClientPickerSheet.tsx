@@ -1,13 +1,12 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Client } from '../../services/api/models';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
+import { SheetScrollView } from '../SheetScrollView';
 import { ClientFields } from './ClientFields';
 import { ClientFormActions } from './ClientFormActions';
 import { ClientPickerList } from './ClientPickerList';
@@ -28,17 +27,10 @@ interface NewClientFormProps {
 
 const NewClientForm = ({ query, onSelect, onBack }: NewClientFormProps) => {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const clientForm = useClientForm({ searchQuery: query, onSaved: onSelect });
 
   return (
-    <BottomSheetScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.form,
-        { paddingBottom: insets.bottom + spacing.lg },
-      ]}
-    >
+    <SheetScrollView contentStyle={styles.form}>
       <ClientFields clientForm={clientForm} isCompact />
       <ClientFormActions
         clientForm={clientForm}
@@ -51,7 +43,7 @@ const NewClientForm = ({ query, onSelect, onBack }: NewClientFormProps) => {
         label={t('clients.picker.backToList')}
         onPress={onBack}
       />
-    </BottomSheetScrollView>
+    </SheetScrollView>
   );
 };
 

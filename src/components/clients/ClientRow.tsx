@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Client } from '../../services/api/models';
 import { Avatar } from '../Avatar';
+import { joinDetails } from '../DetailText';
 import { ListRow } from '../ListRow';
 
 interface ClientRowProps {
@@ -13,8 +14,6 @@ interface ClientRowProps {
   onPress: () => void;
 }
 
-const NO_BREAK_SPACE = '\u00a0';
-
 export const ClientRow = ({
   client,
   subtitle,
@@ -24,9 +23,9 @@ export const ClientRow = ({
   const { formatPhone } = useFormatter();
   const describeContact = () => {
     const contact = client.phoneE164
-      ? formatPhone(client.phoneE164).replaceAll(' ', NO_BREAK_SPACE)
+      ? formatPhone(client.phoneE164)
       : client.email;
-    return [client.address?.text, contact].filter(Boolean).join(' · ');
+    return joinDetails([client.address?.text, contact]);
   };
 
   return (

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '../../components';
+import {
+  AppText,
+  DetailText,
+  Icon,
+  joinDetails,
+  Touchable,
+} from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
 import { isSelectable } from './rowSelection';
@@ -21,7 +27,7 @@ export const ImportRowItem = ({
   const { t } = useTranslation();
   const { formatPhone } = useFormatter();
   const contact = row.phoneE164 ? formatPhone(row.phoneE164) : row.email;
-  const details = [contact, row.address?.text].filter(Boolean).join(' · ');
+  const details = joinDetails([contact, row.address?.text]);
   const checkboxIcon = isSelected
     ? 'checkbox-marked'
     : 'checkbox-blank-outline';
@@ -47,11 +53,7 @@ export const ImportRowItem = ({
         <AppText variant="bodyStrong" numberOfLines={2}>
           {row.name || t('clientImport.preview.row', { number: row.rowNumber })}
         </AppText>
-        {details ? (
-          <AppText variant="detail" color="textSecondary">
-            {details}
-          </AppText>
-        ) : null}
+        {details ? <DetailText>{details}</DetailText> : null}
         {row.matchedClientName ? (
           <AppText variant="detail" color="primary">
             {t('clientImport.preview.match', { name: row.matchedClientName })}

@@ -30,10 +30,11 @@ const Identity = ({ client }: ClientProps) => {
   const { formatAddress, formatDate, formatPhone, toDate } = useFormatter();
   const month = formatDate(toDate(client.createdAt), 'month');
   const lines = [
-    [client.phoneE164 && formatPhone(client.phoneE164), client.email],
-    [client.address && formatAddress(client.address)],
-    [t('clients.detail.since', { month })],
-  ].map(parts => parts.filter(Boolean).join(' · '));
+    client.phoneE164 && formatPhone(client.phoneE164),
+    client.email,
+    client.address && formatAddress(client.address),
+    t('clients.detail.since', { month }),
+  ];
 
   return (
     <View style={styles.identity}>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText, ListRow, StatusBadge } from '../../components';
+import { AppText, ListRow, StatusBadge, useFontScale } from '../../components';
 import {
   JobPaymentBadge,
   JobStatusBadge,
@@ -16,17 +16,29 @@ interface HistoryRowProps {
   today: string;
 }
 
+const DATE_WIDTH = 58;
+const MAX_DATE_FONT_SCALE = 1.3;
+
 const DateStamp = ({ row, today }: HistoryRowProps) => {
   const { formatDate, toDate } = useFormatter();
+  const fontScale = useFontScale();
   const date = toDate(getRowInstant(row));
   const [year, , day] = date.split('-');
 
   return (
-    <View style={styles.date}>
+    <View
+      style={{
+        minWidth: DATE_WIDTH * Math.min(fontScale, MAX_DATE_FONT_SCALE),
+      }}
+    >
       <AppText variant="bodyStrong" isTabular>
         {Number(day)}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}
+      >
         {formatDate(date, 'monthShort')}
         {today.startsWith(`${year}-`) ? '' : ` ${year}`}
       </AppText>
@@ -80,7 +92,3 @@ export const HistoryRow = ({ row, today }: HistoryRowProps) => {
     />
   );
 };
-
-const styles = StyleSheet.create({
-  date: { minWidth: 56 },
-});

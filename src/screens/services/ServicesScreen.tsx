@@ -8,6 +8,7 @@ import {
   ChoiceSheet,
   EmptyState,
   ErrorBanner,
+  joinDetails,
   ListCard,
   ListRow,
   Screen,
@@ -43,7 +44,7 @@ const ServiceRow = ({ service, onPress }: ServiceRowProps) => {
       icon="toolbox-outline"
       tone={service.active ? 'primary' : 'neutral'}
       title={service.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={
         service.active ? (
           <AppText variant="bodyStrong" isTabular>

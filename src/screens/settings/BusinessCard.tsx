@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Avatar,
+  DetailText,
   ListCard,
   ListRow,
   ProgressBar,
@@ -34,9 +35,9 @@ const FreePlanMeter = ({
       style={styles.meter}
     >
       <View style={styles.meterText}>
-        <AppText variant="detail" color="textSecondary" style={styles.usage}>
-          {label}
-        </AppText>
+        <View style={styles.usage}>
+          <DetailText>{label}</DetailText>
+        </View>
         <AppText variant="label" color="primary">
           {t('settings.plan.upgrade')}
         </AppText>
