@@ -69,7 +69,7 @@ test('clients list and detail', async ({ owner, phone, page }) => {
 
   await phone.press('Priya Nair');
   await expect(phone.getText('$594.00')).toBeVisible();
-  await captureScreen(page, 'client-detail', { height: 1000 });
+  await captureScreen(page, 'client-detail', { height: 1400 });
   await phone.openTab('Payments');
   await captureScreen(page, 'client-payments', { height: 1000 });
   await phone.press('Edit client');
@@ -90,6 +90,27 @@ test('client detail without the server', async ({ owner, phone, page }) => {
   await phone.setOffline(true);
   await phone.press('Dana Cole');
   await captureScreen(page, 'client-detail-offline');
+});
+
+test('client without jobs, then deleted', async ({ owner, phone, page }) => {
+  const client = await owner.createClient();
+  await phone.launch(owner);
+  await phone.openTab('Clients');
+  await page.route(`${API_URL}/clients/*/jobs`, route =>
+    route.fulfill({ status: 503 }),
+  );
+  await phone.press('Priya Nair');
+  await expect(phone.getText("Older history didn't load.")).toBeVisible();
+  await captureScreen(page, 'client-detail-error');
+
+  await page.unrouteAll();
+  await phone.press('Try again');
+  await expect(phone.getText('No jobs yet.')).toBeVisible();
+  await captureScreen(page, 'client-detail-empty');
+
+  await owner.api.delete(`/clients/${client.id}`);
+  await expect(phone.getText('This client was deleted')).toBeVisible();
+  await captureScreen(page, 'client-deleted');
 });
 
 test('client form', async ({ owner, phone, page }) => {
@@ -124,6 +145,7 @@ test('client picker', async ({ owner, phone, page }) => {
   await phone.press('Choose a client');
   await captureScreen(page, 'client-picker');
   await phone.fill('Name, phone or street', 'Marta Gil');
+  await captureScreen(page, 'client-picker-no-match');
   await phone.press('New client');
   await captureScreen(page, 'client-picker-new');
 });

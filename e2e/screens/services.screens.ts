@@ -33,11 +33,20 @@ test('services', async ({ owner, phone, page }) => {
   await captureScreen(page, 'services');
   await phone.press('Full detail');
   await captureScreen(page, 'service-form', { height: 1400 });
+  await phone.press('Delete service');
+  await captureScreen(page, 'service-delete');
+  await phone.press('Cancel');
+  await phone.setOffline(true);
+  await captureScreen(page, 'service-form-offline');
+  await phone.setOffline(false);
   await phone.press('Close');
 
   await owner.setPlan('free');
   await expect(phone.getText('one active service')).toBeVisible();
   await captureScreen(page, 'services-downgraded');
+  await phone.press('Choose the active service');
+  await captureScreen(page, 'services-choose-active');
+  await phone.press('Close');
   await phone.press('New service');
   await captureScreen(page, 'services-upgrade');
 });
