@@ -72,7 +72,7 @@ test('acceptance 4: a job too soon after another warns, and can be saved anyway'
 
   await expect(
     phone.getText(
-      /You'd be \d+ min late\. Your job for Priya Nair ends at 11:00 AM, then a 10 min buffer and a \d+ min drive/,
+      /You'd be \d+\smin late\. Your job for Priya Nair ends at 11:00\sAM, then a 10\smin buffer and a \d+\smin drive/,
     ),
   ).toBeVisible();
   await phone.press('Save anyway');

@@ -84,7 +84,7 @@ test('the main path: from signing in to a paid job', async ({
     await phone.press('Save job');
 
     await expect(phone.getText(/^Leave by\s*(9|10):\d\d/).last()).toBeVisible();
-    await expect(phone.getText(/\d+ min in typical traffic/)).toBeVisible();
+    await expect(phone.getText(/\d+\smin in typical traffic/)).toBeVisible();
   });
 
   await test.step('a booking appears on Home without a refresh', async () => {

@@ -6,6 +6,7 @@ import {
   getFirstWeekday,
   getWeekStart,
 } from './dates';
+import { appendUnit } from './text';
 import {
   getZonedClockTime,
   getZonedDate,
@@ -78,7 +79,7 @@ export const createDateFormatter = (
 
   const formatClockTime = (clockTime: string): string => {
     const { digits, period } = splitClockTime(clockTime);
-    return `${digits} ${period}`.trim();
+    return period ? appendUnit(digits, period) : digits;
   };
 
   const toDate = (instant: Instant) => getZonedDate(instant, timezone);

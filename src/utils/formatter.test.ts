@@ -57,10 +57,10 @@ test('a day whose midnight is skipped starts at 01:00', () => {
 });
 
 test.each([
-  ['00:05', '12:05 AM', '0:05'],
-  ['12:00', '12:00 PM', '12:00'],
-  ['15:30', '3:30 PM', '15:30'],
-  ['24:00', '12:00 AM', '24:00'],
+  ['00:05', '12:05\u00a0AM', '0:05'],
+  ['12:00', '12:00\u00a0PM', '12:00'],
+  ['15:30', '3:30\u00a0PM', '15:30'],
+  ['24:00', '12:00\u00a0AM', '24:00'],
 ])('%s follows the clock format of the phone', (time, usText, uruguayText) => {
   expect(us.formatClockTime(time)).toBe(usText);
   expect(uruguay.formatClockTime(time)).toBe(uruguayText);
@@ -78,15 +78,25 @@ test('dates follow the chosen language, not the phone', () => {
 });
 
 test('distances follow the units of the phone', () => {
-  expect(us.formatDistance(11400)).toBe('7.1 mi');
-  expect(uruguay.formatDistance(11400)).toBe('11,4 km');
+  expect(us.formatDistance(11400)).toBe('7.1\u00a0mi');
+  expect(uruguay.formatDistance(11400)).toBe('11,4\u00a0km');
+});
+
+test('a time, a distance and a duration cannot break before their unit', () => {
+  const texts = [
+    us.formatClockTime('14:00'),
+    uruguay.formatDistance(4200),
+    us.formatDuration(25),
+  ];
+
+  expect(texts.filter(text => text.includes(' '))).toEqual([]);
 });
 
 test('a duration omits its empty part', () => {
   expect([45, 60, 90].map(us.formatDuration)).toEqual([
-    '45 min',
-    '1 h',
-    '1 h 30 min',
+    '45\u00a0min',
+    '1\u00a0h',
+    '1\u00a0h 30\u00a0min',
   ]);
 });
 

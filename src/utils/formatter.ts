@@ -3,6 +3,7 @@ import type { DeviceLocale } from '../services/deviceServices';
 import { createDateFormatter } from './dateFormatter';
 import { createMoneyFormatter } from './moneyFormatter';
 import { formatPhone } from './phone';
+import { appendUnit } from './text';
 
 const METERS_PER_KILOMETER = 1000;
 const METERS_PER_MILE = 1609.344;
@@ -21,10 +22,12 @@ const formatDuration = (minutes: number): string => {
   const totalMinutes = Math.round(minutes);
   const hours = Math.floor(totalMinutes / 60);
   const remainder = totalMinutes % 60;
+  const hoursText = appendUnit(hours, 'h');
+  const minutesText = appendUnit(remainder, 'min');
   if (hours === 0) {
-    return `${remainder} min`;
+    return minutesText;
   }
-  return remainder === 0 ? `${hours} h` : `${hours} h ${remainder} min`;
+  return remainder === 0 ? hoursText : `${hoursText} ${minutesText}`;
 };
 
 const formatAddress = ({ text, unit }: Address): string =>
@@ -51,8 +54,8 @@ export const createFormatter = ({
     formatNumber,
     formatDistance: (meters: number): string =>
       locale.usesMetricSystem
-        ? `${formatNumber(meters / METERS_PER_KILOMETER, 1)} km`
-        : `${formatNumber(meters / METERS_PER_MILE, 1)} mi`,
+        ? appendUnit(formatNumber(meters / METERS_PER_KILOMETER, 1), 'km')
+        : appendUnit(formatNumber(meters / METERS_PER_MILE, 1), 'mi'),
     formatPhone: (phoneE164: string) => formatPhone(phoneE164, phoneCountry),
   };
 };

@@ -11,6 +11,10 @@ const BASE_LETTERS: Record<string, string> = {
   ı: 'i',
 };
 
+/** Joins a number to its unit with a no-break space, so that a line never ends between them. */
+export const appendUnit = (value: string | number, unit: string): string =>
+  `${value}\u00a0${unit}`;
+
 /** Lower case without accents or apostrophes, so that "obrien" finds "Ó’Brien". */
 export const normalizeSearchText = (text: string): string =>
   text
