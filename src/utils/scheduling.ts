@@ -1,12 +1,14 @@
 /** The server's rules that the phone needs offline. offline_rules.json tests both copies. */
-import type { Job } from '../services/api/models';
+import type { Job, TimeBlock } from '../services/api/models';
 import type { Coordinates } from '../services/deviceServices';
 import { isStop } from './jobs';
 import {
   addMinutes,
   getMinutesBetween,
+  isOverlapping,
   toMilliseconds,
   type Instant,
+  type Interval,
 } from './time';
 
 const LEAVE_MARGIN_MIN = 5;
@@ -109,6 +111,29 @@ export const findLatestStop = (stops: Job[]): Job | undefined =>
 const estimateTravelMin = (from: Stop, to: Stop) =>
   estimateTravel(from.address, to.address).minutes;
 
+/** Returns the stops before and after `start` among `jobs`, which are in start order. */
+export const findNeighbors = (start: Instant, jobs: Job[]) => {
+  const stops = jobs.filter(isStop);
+  const isLater = (stop: Job) =>
+    toMilliseconds(stop.start) > toMilliseconds(start);
+  return {
+    previous: findLatestStop(stops.filter(stop => !isLater(stop))),
+    next: stops.find(isLater),
+  };
+};
+
+/** Returns the first of `timeBlocks` that `candidate`, or the drive to it, overlaps. */
+export const findOverlappedTimeBlock = (
+  candidate: Interval,
+  travelMin: number,
+  timeBlocks: TimeBlock[],
+): TimeBlock | undefined => {
+  const departure = addMinutes(candidate.start, -travelMin);
+  return timeBlocks.find(block =>
+    isOverlapping(block, { start: departure, end: candidate.end }),
+  );
+};
+
 /** Checks `candidate` against its previous and next stop among `otherJobs`, which are in start order. */
 export const findConflicts = <Candidate extends Stop>(
   candidate: Candidate,
@@ -118,11 +143,7 @@ export const findConflicts = <Candidate extends Stop>(
     to: Candidate | Job,
   ) => number = estimateTravelMin,
 ): Conflict[] => {
-  const stops = otherJobs.filter(isStop);
-  const isLater = (stop: Job) =>
-    toMilliseconds(stop.start) > toMilliseconds(candidate.start);
-  const previous = findLatestStop(stops.filter(stop => !isLater(stop)));
-  const next = stops.find(isLater);
+  const { previous, next } = findNeighbors(candidate.start, otherJobs);
 
   const measureLeg = (from: Candidate | Job, to: Candidate | Job) => {
     const { end, bufferMin } = from;

@@ -10,6 +10,11 @@ export const END_OF_DAY = '24:00';
 /** An ISO 8601 string with an offset, or milliseconds since the Unix epoch. */
 export type Instant = string | number;
 
+export interface Interval {
+  start: Instant;
+  end: Instant;
+}
+
 export const toMilliseconds = (instant: Instant): number =>
   typeof instant === 'number' ? instant : Date.parse(instant);
 
@@ -21,6 +26,11 @@ export const addMinutes = (instant: Instant, minutes: number): string =>
 
 export const getMinutesBetween = (from: Instant, to: Instant): number =>
   (toMilliseconds(to) - toMilliseconds(from)) / MINUTE_MS;
+
+/** Intervals that only touch do not overlap. */
+export const isOverlapping = (a: Interval, b: Interval): boolean =>
+  toMilliseconds(a.start) < toMilliseconds(b.end) &&
+  toMilliseconds(b.start) < toMilliseconds(a.end);
 
 /** Returns `YYYY-MM-DDTHH:mm`. It skips moment's objects, which are slow in long lists. */
 const getWallClock = (instant: Instant, timezone: string): string => {

@@ -28,7 +28,7 @@ import { useTimeBlocks } from '../../hooks/useRecords';
 import { useScreenExit } from '../../hooks/useScreenExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/models';
-import { END_OF_DAY, MIDNIGHT, toMilliseconds } from '../../utils/time';
+import { END_OF_DAY, isOverlapping, MIDNIGHT } from '../../utils/time';
 
 export const TimeBlockFormScreen = ({
   route: { params },
@@ -62,12 +62,7 @@ export const TimeBlockFormScreen = ({
     : t('jobForm.skippedTime');
   const overlappedJobs = useJobsByDate(date, 1)
     .flatMap(day => day.jobs)
-    .filter(
-      job =>
-        interval &&
-        toMilliseconds(job.start) < toMilliseconds(interval.end) &&
-        toMilliseconds(job.end) > toMilliseconds(interval.start),
-    );
+    .filter(job => interval && isOverlapping(job, interval));
 
   const path = { block_id: block?.id ?? '' };
   const save = useApiMutation((api, body: Schemas['TimeBlockInput']) =>

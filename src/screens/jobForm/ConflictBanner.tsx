@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { JobConflict } from './useScheduleCheck';
+import type { JobConflict } from './estimateScheduleCheck';
 
 interface ConflictBannerProps {
   conflicts: JobConflict[];

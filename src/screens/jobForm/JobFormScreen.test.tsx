@@ -21,7 +21,7 @@ const pressSave = () =>
   fireEvent.press(screen.getByRole('button', { name: /^Save/ }));
 
 /** Opens the form above Tabs and JobDetail, on a phone without a network. */
-const openForm = async (params, jobs = []) => {
+const openForm = async (params, records = {}) => {
   let navigation;
   const TabsScreen = () => {
     navigation = useNavigation();
@@ -33,7 +33,7 @@ const openForm = async (params, jobs = []) => {
       <Stack.Screen name="JobDetail" component={EmptyScreen} />
       <Stack.Screen name="JobForm" component={JobFormScreen} />
     </Stack.Navigator>,
-    { records: { jobs } },
+    { records },
   );
   act(() => navigation.navigate('JobDetail', { jobId: 'job-1' }));
   act(() => navigation.navigate('JobForm', params));
@@ -42,7 +42,7 @@ const openForm = async (params, jobs = []) => {
 };
 
 test('an edit of the notes keeps a start that was changed elsewhere meanwhile', async () => {
-  const { store } = await openForm({ jobId: 'job-1' }, [buildJob()]);
+  const { store } = await openForm({ jobId: 'job-1' }, { jobs: [buildJob()] });
   fireEvent.changeText(screen.getByLabelText(/^Notes/), 'Bring the ladder');
   const jobs = [buildJob({ start: getMondayInstant('14:00') })];
   act(() => store.dispatch(changesPulled(buildSyncResponse({ jobs }))));
@@ -91,4 +91,28 @@ test('preselecting the only service leaves no draft', async () => {
 
   expect(screen.getByText('Full detail')).toBeTruthy();
   expect(store.getState().drafts.valuesByKey).toEqual({});
+});
+
+test('offline, a job during blocked time shows a warning', async () => {
+  const block = {
+    id: 'block-1',
+    title: 'Dentist',
+    start: getMondayInstant('12:00'),
+    end: getMondayInstant('13:00'),
+  };
+
+  await openForm(
+    { clientId: 'client-1', start: getMondayInstant('12:30') },
+    { timeBlocks: [block] },
+  );
+
+  expect(screen.getByText(/This time is blocked.*Dentist/)).toBeTruthy();
+});
+
+test('offline, the form shows an estimated leave-by time', async () => {
+  await openForm({ clientId: 'client-1', start: getMondayInstant('12:30') });
+
+  expect(
+    screen.getByText('Leave by 12:08 PM · 17 min, estimated'),
+  ).toBeTruthy();
 });

@@ -1,17 +1,17 @@
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useJobsByDate } from '../../hooks/useJobs';
-import type { Schemas } from '../../services/api/models';
-import { findConflicts } from '../../utils/scheduling';
+import { useBusiness, useTimeBlocks } from '../../hooks/useRecords';
+import { estimateScheduleCheck } from './estimateScheduleCheck';
 import { getRepeat } from './jobFormValues';
 import type { JobForm } from './useJobForm';
-
-export type JobConflict = Schemas['ConflictResponse'];
 
 /** Returns the drive and the conflicts of the form's job: from the server, or estimated offline. */
 export const useScheduleCheck = (jobForm: JobForm) => {
   const { job, patch, placement, values, bufferMin } = jobForm;
   const isOnline = useIsOnline();
+  const { baseAddress } = useBusiness();
+  const timeBlocks = useTimeBlocks();
   const otherJobs = useJobsByDate(values.date, 1)
     .flatMap(day => day.jobs)
     .filter(({ id }) => id !== job?.id);
@@ -33,24 +33,14 @@ export const useScheduleCheck = (jobForm: JobForm) => {
     { skip: !candidate || !isOnline, refetchOnSync: true },
   );
 
-  const estimateConflicts = (): JobConflict[] =>
-    candidate
-      ? findConflicts({ ...candidate, bufferMin }, otherJobs)
-          .slice(0, 1)
-          .map(({ other, ...conflict }) => ({
-            ...conflict,
-            start: candidate.start,
-            otherId: other.id,
-            otherName: other.clientName,
-            otherStart: other.start,
-            otherEnd: other.end,
-          }))
-      : [];
-
-  const check = candidate && isOnline ? data : undefined;
-  return {
-    drive: check,
-    conflicts: isOnline ? (check?.conflicts ?? []) : estimateConflicts(),
-    refetch,
-  };
+  if (!candidate) {
+    return { drive: undefined, conflicts: [], refetch };
+  }
+  const check = isOnline
+    ? data
+    : estimateScheduleCheck(
+        { ...candidate, bufferMin },
+        { base: baseAddress, jobs: otherJobs, timeBlocks },
+      );
+  return { drive: check, conflicts: check?.conflicts ?? [], refetch };
 };
