@@ -27,6 +27,7 @@ export * from './GradientBackground';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';
+export * from './JobActionRow';
 export * from './JobRow';
 export * from './JobStatusBadge';
 export * from './ListRow';

@@ -5,11 +5,15 @@ import { showToast } from '../components';
 import type { ApiFailure } from '../services/api/errors';
 import type { Job, JobPatch } from '../services/api/models';
 import { addMinutes } from '../utils/time';
+import { useCooldown } from './useCooldown';
 import { useDeviceServices } from './useDeviceServices';
 import { useErrorMessage } from './useErrorMessage';
 import { useFormatter } from './useFormatter';
 import { useJobActions } from './useJobActions';
 import { useGetJobContact } from './useJobContact';
+
+/** Longer than a double tap, which Android limits to 300 ms. */
+const COOLDOWN_MS = 600;
 
 /** The status changes of a working day, each with its toast. */
 export const useJobProgress = () => {
@@ -20,8 +24,10 @@ export const useJobProgress = () => {
   const getJobContact = useGetJobContact();
   const getErrorMessage = useErrorMessage();
   const [error, setError] = useState<ApiFailure | null>(null);
+  const { isCoolingDown, startCooldown } = useCooldown(COOLDOWN_MS);
 
   const savePatch = async (job: Job, patch: JobPatch) => {
+    startCooldown();
     // A restored job may overlap another by now. Both are then flagged.
     const result = await updateJob(job.id, { ...patch, allowConflict: true });
     setError(result.status === 'refused' ? result.error : null);
@@ -66,6 +72,7 @@ export const useJobProgress = () => {
 
   return {
     errorMessage: error && getErrorMessage(error),
+    isCoolingDown,
     markOnTheWay,
     startJob: (job: Job) =>
       saveUndoableStatus(job, 'in_progress', t('day.toast.started')),

@@ -50,6 +50,7 @@ const NextJobCard = ({ job, now, progress }: JobCardProps) => {
   return (
     <JobHeroCard
       job={job}
+      progress={progress}
       {...heading}
       countdown={
         isDue
@@ -93,6 +94,7 @@ const CurrentJobCard = ({
   return (
     <JobHeroCard
       job={job}
+      progress={progress}
       overline={t('home.card.inProgress')}
       figure={digits}
       unit={period}

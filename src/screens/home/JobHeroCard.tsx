@@ -4,18 +4,20 @@ import { View } from 'react-native';
 
 import {
   AppText,
-  Columns,
   GradientBackground,
   Icon,
+  JobActionRow,
   Touchable,
   type IconName,
 } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { JobProgress } from '../../hooks/useJobProgress';
 import type { Job } from '../../services/api/models';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 interface JobHeroCardProps {
   job: Job;
+  progress: JobProgress;
   overline: string;
   figure: string;
   unit?: string;
@@ -27,6 +29,7 @@ interface JobHeroCardProps {
 /** The gradient card of Home. Its text opens the job, and its children are the buttons. */
 export const JobHeroCard = ({
   job,
+  progress,
   overline,
   figure,
   unit,
@@ -64,8 +67,7 @@ export const JobHeroCard = ({
           ) : null}
         </AppText>
         <AppText variant="bodyStrong" color="onGradient">
-          {job.serviceName} · {job.clientName} ·{' '}
-          {formatTime(job.start).replace(' ', '\u00a0')}
+          {job.serviceName} · {job.clientName} · {formatTime(job.start)}
         </AppText>
         <View style={styles.detailLine}>
           <Icon name={detailIcon} size={18} color="onGradientSecondary" />
@@ -78,7 +80,7 @@ export const JobHeroCard = ({
           </AppText>
         </View>
       </Touchable>
-      <Columns>{children}</Columns>
+      <JobActionRow progress={progress}>{children}</JobActionRow>
     </View>
   );
 };

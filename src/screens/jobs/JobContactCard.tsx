@@ -26,6 +26,7 @@ const ClientRow = ({ job }: { job: Job }) => {
   const details = [
     phoneE164 ? formatPhone(phoneE164) : email,
     job.source === 'booking' && t('day.flag.bookedOnline'),
+    !client && t('jobDetail.deletedClient'),
   ];
 
   return (

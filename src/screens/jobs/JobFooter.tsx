@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Columns, type ButtonProps } from '../../components';
+import { Button, JobActionRow, type ButtonProps } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { JobProgress } from '../../hooks/useJobProgress';
 import { useToday } from '../../hooks/useNow';
@@ -63,9 +63,9 @@ export const JobFooter = ({
   const [secondary, primary] = actionsByStatus[job.status];
 
   return (
-    <Columns>
+    <JobActionRow progress={progress}>
       {secondary && <Button variant="secondary" {...secondary} />}
       <Button {...primary} />
-    </Columns>
+    </JobActionRow>
   );
 };
