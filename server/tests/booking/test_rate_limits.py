@@ -1,8 +1,9 @@
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import event
 
-from tests.support.booking import CLIENT_PHONE, THURSDAY, get_booking_path
-from tests.support.owner import build_address, deliver_messages, sign_in
+from tests.support.booking import CLIENT_EMAIL, CLIENT_PHONE, THURSDAY, Visitor, get_booking_path
+from tests.support.owner import build_address, deliver_messages, read_json, sign_in
 from tests.support.stand_ins import format_instant
 from vanward.messaging.models import Channel
 from vanward.messaging.outbox import MessageContent, Recipient, enqueue_message
@@ -70,6 +71,13 @@ def test_bookings_are_limited(visitor, settings, limit, second_phone):
     assert visitor.submit_booking("14:00", phone=second_phone).json()["code"] == "rate_limited"
 
 
+def test_bookings_with_one_email_and_different_phones_are_limited(visitor, settings):
+    settings.daily_bookings_per_destination = 1
+    visitor.book("10:00", email=CLIENT_EMAIL)
+
+    assert visitor.submit_booking("14:00", phone=OTHER_PHONE, email=CLIENT_EMAIL).status_code == 429
+
+
 def test_a_refused_booking_uses_none_of_the_limit(visitor, settings):
     settings.daily_bookings_per_caller = 1
     visitor.submit_booking("23:00")
@@ -93,6 +101,31 @@ def test_address_searches_are_limited(visitor, settings, limit):
     path = f"/public/{visitor.slug}/addresses?query=Alder"
 
     assert [visitor.get(path).status_code for _ in range(2)] == [200, 429]
+
+
+def test_a_refused_caller_uses_none_of_the_limit_of_the_business(app, visitor, settings):
+    settings.hourly_lookups_per_caller = 1
+    settings.hourly_lookups_per_business = 2
+    path = f"/public/{visitor.slug}/addresses?query=Alder"
+    for _ in range(3):
+        visitor.get(path)
+
+    assert TestClient(app, client=("192.0.2.1", 1)).get(path).status_code == 200
+
+
+@pytest.mark.parametrize("send_request", [Visitor.request_slots, Visitor.submit_booking])
+def test_a_request_counts_all_its_limits_in_one_statement(context, visitor, settings, send_request):
+    for limit in RateLimit:
+        setattr(settings, limit, 10)
+    statements = []
+
+    @event.listens_for(context.engine, "before_cursor_execute")
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    read_json(send_request(visitor, address=build_address(1)))
+
+    assert sum("rate_limit_counters" in statement for statement in statements) == 1
 
 
 def test_a_look_up_outside_the_service_area_is_counted(visitor, settings, route_planner):

@@ -21,7 +21,7 @@ from vanward.jobs.creation import build_job
 from vanward.jobs.models import Job, JobContact, JobSource
 from vanward.jobs.schedule_change import ScheduleChange, build_stop, create_travel_times
 from vanward.messaging.job_messages import JobEvent
-from vanward.rate_limits.counters import RateLimit, enforce_rate_limit
+from vanward.rate_limits.counters import RateLimit, enforce_rate_limits
 from vanward.scheduling.schedule import get_occupied_days
 from vanward.scheduling.slots import SlotRequest
 from vanward.scheduling.travel_times import TravelTimes
@@ -62,10 +62,13 @@ def plan_booking(
 def enforce_booking_limits(
     session: Session, context: AppContext, business: Business, contact: JobContact, caller: str
 ) -> None:
-    enforce_rate_limit(session, context, RateLimit.BOOKINGS_PER_BUSINESS, business.id)
-    enforce_rate_limit(session, context, RateLimit.BOOKINGS_PER_CALLER, caller)
-    for destination in filter(None, [contact.phone_e164, contact.email]):
-        enforce_rate_limit(session, context, RateLimit.BOOKINGS_PER_DESTINATION, destination)
+    destinations = filter(None, [contact.phone_e164, contact.email])
+    uses = [
+        (RateLimit.BOOKINGS_PER_BUSINESS, business.id),
+        (RateLimit.BOOKINGS_PER_CALLER, caller),
+        *((RateLimit.BOOKINGS_PER_DESTINATION, destination) for destination in destinations),
+    ]
+    enforce_rate_limits(session, context, uses)
 
 
 def match_or_create_client(

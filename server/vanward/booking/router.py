@@ -33,7 +33,7 @@ from vanward.jobs.models import Job
 from vanward.jobs.schedule_change import create_travel_times
 from vanward.messaging.job_messages import build_manage_url
 from vanward.money import calculate_tax, calculate_total
-from vanward.rate_limits.counters import RateLimit, enforce_rate_limit
+from vanward.rate_limits.counters import RateLimit, enforce_rate_limits
 from vanward.rate_limits.dependencies import Caller
 from vanward.scheduling.slots import SlotRequest
 from vanward.schemas import Id, ShortText
@@ -49,8 +49,8 @@ def count_address_lookup(
     session: Session, context: AppContext, business: Business, caller: str
 ) -> None:
     """`session` must autocommit, so that no counter stays locked and a refusal still counts."""
-    enforce_rate_limit(session, context, RateLimit.LOOKUPS_PER_CALLER, caller)
-    enforce_rate_limit(session, context, RateLimit.LOOKUPS_PER_BUSINESS, business.id)
+    uses = [(RateLimit.LOOKUPS_PER_CALLER, caller), (RateLimit.LOOKUPS_PER_BUSINESS, business.id)]
+    enforce_rate_limits(session, context, uses)
 
 
 def build_point(lat: float | None, lng: float | None) -> Point | None:
