@@ -172,6 +172,14 @@ def test_the_service_area_ends_at_the_maximum_drive(
     assert visitor.request_slots(address=ADDRESS).status_code == expected_status
 
 
+@pytest.mark.parametrize("base_lat", [40.696, 40.704])
+def test_neighboring_bases_have_the_same_service_area(owner, visitor, route_planner, base_lat):
+    owner.update_business(baseAddress=BASE_ADDRESS | {"lat": base_lat})
+    route_planner.set_minutes(BASE_ADDRESS, ADDRESS, 46)
+
+    assert visitor.request_slots(address=ADDRESS).json()["code"] == "outside_service_area"
+
+
 def test_a_slot_reveals_no_drive_time(owner, visitor):
     owner.create_job("12:00")
 

@@ -22,9 +22,19 @@ from vanward.scheduling.slots import (
 from vanward.scheduling.travel_times import TravelTimes
 from vanward.scheduling.working_hours import list_windows
 
+# Two decimals of a degree are a grid of about 1 km, which moves the boundary by a minute or two.
+SERVICE_AREA_CENTER_DECIMALS = 2
+
+
+def get_service_area_center(business: Business) -> Point:
+    """Return the grid point nearest to the base, since the area's boundary reveals its center."""
+    base = get_base_point(business)
+    return Point(*(round(degrees, SERVICE_AREA_CENTER_DECIMALS) for degrees in base))
+
 
 def require_service_area(business: Business, point: Point, travel: TravelTimes) -> None:
-    if not is_in_service_area(get_base_point(business), point, business.availability, travel):
+    center = get_service_area_center(business)
+    if not is_in_service_area(center, point, business.availability, travel):
         raise ConflictError(ErrorCode.OUTSIDE_SERVICE_AREA, "address is beyond maxTravelMin")
 
 
