@@ -1,5 +1,8 @@
+from sqlalchemy import event
+
 from tests.support.client_import import import_file, list_client_values, preview_rows
 from tests.support.owner import create_owner, deliver_messages, read_json
+from vanward.clients.models import Client
 
 TWO_CLIENTS = "Name,Phone\nAnn Lee,212-555-0101\nBo Chen,212-555-0102\n"
 ARCHIVED_CLIENT = "J-ID,Display Name,Archived\n7_1,Ann Lee,true\n"
@@ -35,6 +38,20 @@ def test_a_preview_changes_nothing(owner):
     assert list_client_values(owner) == clients
 
 
+def test_a_preview_loads_no_client_entity(owner):
+    import_file(owner, TWO_CLIENTS)
+    loaded_clients = []
+
+    def record_client(client, _context):
+        loaded_clients.append(client)
+
+    event.listen(Client, "load", record_client)
+    preview = import_file(owner, TWO_CLIENTS, dryRun=True)
+    event.remove(Client, "load", record_client)
+
+    assert (preview["matchedCount"], loaded_clients) == (2, [])
+
+
 def test_a_preview_can_be_requested_in_the_query(owner):
     read_json(owner.post("/clients/import?dryRun=true", files={"file": TWO_CLIENTS.encode()}))
 
@@ -57,6 +74,23 @@ def test_a_match_fills_blank_fields_only(owner):
     import_file(owner, "Name,Phone,Email,Notes\nAnnie,212-555-0101,ann@example.com,Red truck\n")
 
     assert list_client_values(owner) == [before | {"email": "ann@example.com"}]
+
+
+def test_a_row_matches_by_the_email_that_an_earlier_row_filled_in(owner):
+    owner.create_client(name="Ann Lee", phoneE164="+12125550101")
+    content = "Name,Phone,Email\nAnn,212-555-0101,ann@example.com\nAnnie,,ann@example.com\n"
+
+    rows = preview_rows(owner, content)
+
+    assert [row["matchedClientName"] for row in rows] == ["Ann Lee", "Ann Lee"]
+
+
+def test_namesakes_without_contact_details_are_matched_by_address(owner, alder_road):
+    import_file(owner, "Name,Address\nAnn Lee,40 Alder Road\n")
+
+    rows = preview_rows(owner, "Name,Address\nAnn Lee,48 Alder Road\nAnn Lee,40 Alder Road\n")
+
+    assert [row["outcome"] for row in rows] == ["added", "matched"]
 
 
 def test_a_phone_match_wins_over_an_email_match(owner):

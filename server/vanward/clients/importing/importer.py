@@ -2,7 +2,6 @@
 
 from collections import Counter
 from dataclasses import dataclass
-from datetime import datetime
 
 from sqlalchemy.orm import Session
 
@@ -10,7 +9,7 @@ from vanward.businesses.locking import lock_business
 from vanward.businesses.models import Business
 from vanward.businesses.tenancy import select_owned
 from vanward.clients.importing.candidates import Candidate, build_candidate
-from vanward.clients.importing.matching import ClientIndex
+from vanward.clients.importing.matching import ClientIndex, KnownClient, load_known_clients
 from vanward.clients.importing.progress import report_progress
 from vanward.clients.importing.records import Record, read_records
 from vanward.clients.importing.schemas import (
@@ -22,12 +21,12 @@ from vanward.clients.importing.schemas import (
 )
 from vanward.clients.importing.table import read_table
 from vanward.clients.models import Client
+from vanward.clock import Clock
 from vanward.context import AppContext
 from vanward.database import generate_id
 from vanward.schemas import MAX_NAME_LENGTH
 
 PROGRESS_BATCH_SIZE = 250
-FILLABLE_FIELDS = ("phone_e164", "email", "address", "notes")
 
 
 @dataclass(frozen=True)
@@ -50,30 +49,11 @@ def import_clients(
 
     if not options.is_dry_run:
         lock_business(session, business.id)
-    clients = session.scalars(select_owned(Client, business).order_by(Client.created_at)).all()
-    if options.is_dry_run:
-        # Changes of detached clients are never flushed.
-        for client in clients:
-            session.expunge(client)
-
-    index = ClientIndex(clients)
-    results = []
-    for candidate in candidates:
-        if skip_reason := get_skip_reason(candidate, options):
-            results.append(build_result(candidate, RowOutcome.SKIPPED, skip_reason=skip_reason))
-        # Vanward's own export may list different clients who share a phone.
-        elif match := index.find_client(
-            candidate, requires_same_name=table.source is ImportSource.VANWARD
-        ):
-            if fill_blank_fields(match, candidate):
-                index.add_client(match)
-            results.append(build_result(candidate, RowOutcome.MATCHED, matched_client=match))
-        else:
-            client = build_client(candidate, business, context.clock())
-            index.add_client(client)
-            if not options.is_dry_run:
-                session.add(client)
-            results.append(build_result(candidate, RowOutcome.ADDED))
+    index = ClientIndex(load_known_clients(session, business))
+    results = [merge_candidate(index, candidate, table.source, options) for candidate in candidates]
+    if not options.is_dry_run:
+        update_stored_clients(session, business, index.clients)
+        add_new_clients(session, business, index.clients, context.clock)
 
     counts = Counter(result.outcome for result in results)
     return ImportResponse(
@@ -112,23 +92,46 @@ def get_skip_reason(candidate: Candidate, options: ImportOptions) -> SkipReason 
     return None
 
 
-def fill_blank_fields(client: Client, candidate: Candidate) -> bool:
-    """Return whether `client` changed."""
-    names = [
-        name for name in FILLABLE_FIELDS if getattr(candidate, name) and not getattr(client, name)
-    ]
-    for name in names:
-        setattr(client, name, getattr(candidate, name))
-    return bool(names)
+def merge_candidate(
+    index: ClientIndex, candidate: Candidate, source: ImportSource, options: ImportOptions
+) -> ImportRowResult:
+    """Apply one row to `index`, so that later rows can match the client that it adds."""
+    if skip_reason := get_skip_reason(candidate, options):
+        return build_result(candidate, RowOutcome.SKIPPED, skip_reason=skip_reason)
+    # Vanward's own export may list different clients who share a phone.
+    if match := index.find_client(candidate, requires_same_name=source is ImportSource.VANWARD):
+        index.fill_client(match, candidate)
+        return build_result(candidate, RowOutcome.MATCHED, matched_client=match)
+
+    client = KnownClient(id=None, name=candidate.name)
+    client.fill_blank_fields(candidate)
+    index.add_client(client)
+    return build_result(candidate, RowOutcome.ADDED)
 
 
-def build_client(candidate: Candidate, business: Business, now: datetime) -> Client:
-    return Client(
-        business_id=business.id,
-        id=generate_id(),
-        name=candidate.name,
-        created_at=now,
-        **{name: getattr(candidate, name) for name in FILLABLE_FIELDS},
+def update_stored_clients(session: Session, business: Business, clients: list[KnownClient]) -> None:
+    changes_by_id = {
+        client.id: client.changes for client in clients if client.id and client.changes
+    }
+    for row in session.scalars(select_owned(Client, business).where(Client.id.in_(changes_by_id))):
+        for name, value in changes_by_id[row.id].items():
+            setattr(row, name, value)
+
+
+def add_new_clients(
+    session: Session, business: Business, clients: list[KnownClient], clock: Clock
+) -> None:
+    """Each gets its own `created_at`, which keeps the file's order among namesakes."""
+    session.add_all(
+        Client(
+            business_id=business.id,
+            id=generate_id(),
+            name=client.name,
+            created_at=clock(),
+            **client.changes,
+        )
+        for client in clients
+        if client.id is None
     )
 
 
@@ -136,7 +139,7 @@ def build_result(
     candidate: Candidate,
     outcome: RowOutcome,
     skip_reason: SkipReason | None = None,
-    matched_client: Client | None = None,
+    matched_client: KnownClient | None = None,
 ) -> ImportRowResult:
     return ImportRowResult.from_row(
         candidate,
