@@ -11,6 +11,7 @@ import {
   type ProFeature,
 } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useMissingBookingSetup } from '../../hooks/useMissingBookingSetup';
 import {
   useAvailability,
   useBusiness,
@@ -58,7 +59,8 @@ export const WorkSection = () => {
     firstWeekday,
     weekday => formatWeekday(weekday, 'weekdayShort'),
   );
-  const bookingState = bookingEnabled ? 'on' : 'off';
+  const missingSetup = useMissingBookingSetup();
+  const bookingState = bookingEnabled ? (missingSetup ?? 'on') : 'off';
 
   return (
     <ListCard>
