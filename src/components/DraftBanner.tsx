@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DraftForm } from '../hooks/useDraftForm';
 import { Banner } from './Banner';
+import { showToast } from './Toast';
 
 interface DraftBannerProps<Values extends FieldValues> {
   form: DraftForm<Values>;
@@ -20,9 +21,16 @@ export const DraftBanner = <Values extends FieldValues>({
   const [isDiscarded, setIsDiscarded] = useState(false);
 
   const discardDraft = () => {
+    const draftValues = form.getValues();
     form.reset(defaultValues);
     form.discardDraft();
     setIsDiscarded(true);
+    showToast(t('common.draftDiscarded'), {
+      action: {
+        label: t('common.undo'),
+        onPress: () => form.reset(draftValues),
+      },
+    });
   };
 
   return form.isDraftRestored && !isDiscarded ? (
