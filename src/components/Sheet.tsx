@@ -6,7 +6,12 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type ViewProps } from 'react-native';
+import {
+  Keyboard,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackPress } from '../hooks/useAndroidBackPress';
@@ -15,7 +20,7 @@ import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
   onClose: () => void;
@@ -60,6 +65,8 @@ const PresentedSheet = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + spacing.md;
+  const windowHeight = useWindowDimensions().height;
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(true);
 
@@ -109,7 +116,9 @@ const PresentedSheet = ({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.md}
+      topInset={topInset}
+      // After a window resize, the library ignores a move to position 0, so content stays 1 point short.
+      maxDynamicContentSize={windowHeight - topInset - 1}
       enableContentPanningGesture={!hasOwnGestures}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
