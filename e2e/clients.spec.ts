@@ -165,6 +165,7 @@ test('the picker creates a client from the search text', async ({
   page,
 }) => {
   await owner.createService();
+  await owner.createClient();
   await phone.launch(owner);
   await phone.press('New job');
   await phone.press('Choose a client');

@@ -105,7 +105,7 @@ test('client without jobs, then deleted', async ({ owner, phone, page }) => {
 
   await page.unrouteAll();
   await phone.press('Try again');
-  await expect(phone.getText('No jobs yet.')).toBeVisible();
+  await expect(phone.getText('No jobs yet')).toBeVisible();
   await captureScreen(page, 'client-detail-empty');
 
   await owner.api.delete(`/clients/${client.id}`);
@@ -134,6 +134,27 @@ test('client form', async ({ owner, phone, page }) => {
   await phone.setOffline(true);
   await phone.press('New client');
   await captureScreen(page, 'client-form-offline');
+});
+
+test('discarded client draft', async ({ owner, phone, page }) => {
+  await phone.launch(owner);
+  await phone.openTab('Clients');
+  await phone.press('New client');
+  await phone.fill('Name', 'Priya Nair');
+  await phone.press('Close');
+  await phone.press('New client');
+  await phone.press('Discard it');
+  // A pressed toast does not time out.
+  await phone.getText('Draft discarded').hover();
+  await page.mouse.down();
+  await captureScreen(page, 'client-form-discarded');
+});
+
+test('client picker without clients', async ({ owner, phone, page }) => {
+  await phone.launch(owner);
+  await phone.press('New job');
+  await phone.press('Choose a client');
+  await captureScreen(page, 'client-picker-empty');
 });
 
 test('client picker', async ({ owner, phone, page }) => {

@@ -100,7 +100,7 @@ export const ClientPickerList = ({
         }
         ListEmptyComponent={
           <AppText color="textSecondary" align="center" style={styles.empty}>
-            {t(trimmedQuery ? 'common.noMatches' : 'clients.picker.empty')}
+            {t('common.noMatches')}
           </AppText>
         }
         keyboardShouldPersistTaps="handled"

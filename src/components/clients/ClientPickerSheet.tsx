@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useClients } from '../../hooks/useRecords';
 import type { Client } from '../../services/api/models';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
@@ -22,7 +23,7 @@ interface ClientPickerSheetProps {
 interface NewClientFormProps {
   query: string;
   onSelect: (client: Client) => void;
-  onBack: () => void;
+  onBack?: () => void;
 }
 
 const NewClientForm = ({ query, onSelect, onBack }: NewClientFormProps) => {
@@ -37,41 +38,35 @@ const NewClientForm = ({ query, onSelect, onBack }: NewClientFormProps) => {
         existingClientLabel={t('clients.picker.useExisting')}
         onSelectExisting={onSelect}
       />
-      <Button
-        variant="plain"
-        size="compact"
-        label={t('clients.picker.backToList')}
-        onPress={onBack}
-      />
+      {onBack && (
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('clients.picker.backToList')}
+          onPress={onBack}
+        />
+      )}
     </SheetScrollView>
   );
 };
 
-/** Lets the user search for a client or create one without leaving the screen. */
-export const ClientPickerSheet = ({
-  isOpen,
-  onClose,
-  onSelect,
-}: ClientPickerSheetProps) => {
+const OpenClientPicker = ({ onClose, onSelect }: ClientPickerSheetProps) => {
   const { t } = useTranslation();
+  // A snapshot, so that a client who arrives by sync does not replace the form.
+  const [hasClients] = useState(useClients().length > 0);
   // Null while the list is shown.
-  const [newClientQuery, setNewClientQuery] = useState<string | null>(null);
+  const [newClientQuery, setNewClientQuery] = useState(hasClients ? null : '');
   const isCreating = newClientQuery !== null;
 
-  const closeSheet = () => {
-    setNewClientQuery(null);
-    onClose();
-  };
-
   const selectClient = (client: Client) => {
-    closeSheet();
+    onClose();
     onSelect(client);
   };
 
   return (
     <Sheet
-      isOpen={isOpen}
-      onClose={closeSheet}
+      isOpen
+      onClose={onClose}
       title={t(isCreating ? 'clients.form.newTitle' : 'clients.picker.title')}
       isFullHeight
     >
@@ -79,7 +74,7 @@ export const ClientPickerSheet = ({
         <NewClientForm
           query={newClientQuery}
           onSelect={selectClient}
-          onBack={() => setNewClientQuery(null)}
+          onBack={hasClients ? () => setNewClientQuery(null) : undefined}
         />
       ) : (
         <ClientPickerList
@@ -90,6 +85,10 @@ export const ClientPickerSheet = ({
     </Sheet>
   );
 };
+
+/** Lets the user search for a client or create one without leaving the screen. */
+export const ClientPickerSheet = (props: ClientPickerSheetProps) =>
+  props.isOpen ? <OpenClientPicker {...props} /> : null;
 
 const styles = StyleSheet.create({
   form: {

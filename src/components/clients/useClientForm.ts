@@ -7,7 +7,7 @@ import type { Client, Schemas } from '../../services/api/models';
 import { isPhoneQuery } from '../../utils/clientSearch';
 import { toAddressInput, type AddressInput } from '../address/addressInput';
 
-export interface ClientFormValues {
+interface ClientFormValues {
   name: string;
   phone: string;
   email: string;

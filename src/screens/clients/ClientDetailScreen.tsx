@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
-  AppText,
   Banner,
-  Card,
   IconButton,
+  ListCard,
   ListCardItem,
+  ListRow,
   PullToRefresh,
   Screen,
   ScreenHeader,
@@ -63,11 +63,13 @@ const HistoryStatus = ({ history, tab }: HistoryStatusProps) => {
   return history.isLoading ? (
     <SkeletonList rowCount={2} />
   ) : (
-    <Card>
-      <AppText variant="detail" color="textSecondary" align="center">
-        {t(`clients.history.empty.${tab}`)}
-      </AppText>
-    </Card>
+    <ListCard>
+      <ListRow
+        icon={tab === 'jobs' ? 'calendar-blank-outline' : 'wallet-outline'}
+        title={t(`clients.history.empty.${tab}.title`)}
+        subtitle={t(`clients.history.empty.${tab}.message`)}
+      />
+    </ListCard>
   );
 };
 
