@@ -7,7 +7,7 @@ import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
 
-export interface Shortcut {
+interface Shortcut {
   icon: IconName;
   label: string;
   onPress: () => void;

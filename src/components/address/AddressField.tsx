@@ -117,7 +117,7 @@ export const AddressField = <Values extends FieldValues>({
           value={address.unit ?? ''}
           maxLength={MAX_UNIT_LENGTH}
           autoCorrect={false}
-          textContentType="streetAddressLine2"
+          autoComplete="address-line2"
           returnKeyType="done"
           onChangeText={unit =>
             field.onChange(toAddressInput({ ...address, unit: unit || null }))

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText, FieldFrame, useFieldBoxStyles } from '../../components';
+import { useThemeTokens } from '../../theme';
 
 export const CODE_LENGTH = 6;
 
@@ -23,6 +24,7 @@ export const CodeInput = ({
   error,
   onChange,
 }: CodeInputProps) => {
+  const { isDark } = useThemeTokens();
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -51,6 +53,7 @@ export const CodeInput = ({
           autoFocus
           caretHidden
           keyboardType="number-pad"
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           autoComplete="one-time-code"
           value={value}
           onChangeText={text => onChange(extractCode(text))}

@@ -42,7 +42,7 @@ export const NameFields = ({ form, onSubmit }: NameFieldsProps) => {
         {...getFieldProps('name')}
         icon="storefront-outline"
         hint={t('business.name.hint')}
-        autoComplete="organization"
+        textContentType="organizationName"
         returnKeyType="done"
         onSubmitEditing={onSubmit}
       />

@@ -26,7 +26,7 @@ const newRow = buildRow(2, null);
 const archivedRow = buildRow(3, 'inactive');
 const rows = [newRow, archivedRow, buildRow(4, 'name_missing')];
 
-it('sends an unticked row as excluded and a ticked archived row as included', () => {
+test('an unticked row is sent as excluded, and a ticked archived row as included', () => {
   const toggledRows = toggleRow(toggleRow(new Set(), newRow), archivedRow);
 
   expect(buildSelectionFields(rows, toggledRows)).toEqual({
@@ -35,7 +35,7 @@ it('sends an unticked row as excluded and a ticked archived row as included', ()
   });
 });
 
-it('selects all rows except those that cannot be imported', () => {
+test('selecting all leaves out the rows that cannot be imported', () => {
   const toggledRows = setAllSelected(rows, true);
 
   expect(rows.map(row => isSelected(row, toggledRows))).toEqual([
@@ -45,7 +45,7 @@ it('selects all rows except those that cannot be imported', () => {
   ]);
 });
 
-it('clears all rows', () => {
+test('selecting none clears every row', () => {
   const toggledRows = setAllSelected(rows, false);
 
   expect(rows.filter(row => isSelected(row, toggledRows))).toEqual([]);

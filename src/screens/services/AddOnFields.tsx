@@ -49,6 +49,7 @@ export const AddOnFields = ({
                 name.trim() !== '' || t('services.addOns.nameRequired'),
             }}
             maxLength={MAX_NAME_LENGTH}
+            returnKeyType="done"
             trailing={
               <View style={styles.removeButton}>
                 <IconButton

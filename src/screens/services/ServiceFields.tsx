@@ -1,4 +1,4 @@
-import { useController, type Control } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -19,10 +19,10 @@ import {
 } from './serviceFormValues';
 
 interface FieldsProps {
-  control: Control<ServiceFormValues>;
+  form: UseFormReturn<ServiceFormValues>;
 }
 
-export const ServiceFields = ({ control }: FieldsProps) => {
+export const ServiceFields = ({ form: { control, setFocus } }: FieldsProps) => {
   const { t } = useTranslation();
   return (
     <>
@@ -36,13 +36,18 @@ export const ServiceFields = ({ control }: FieldsProps) => {
             name.trim() !== '' || t('services.form.nameRequired'),
         }}
         maxLength={MAX_NAME_LENGTH}
-        returnKeyType="done"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('price')}
       />
       <Columns>
         <MoneyField
           control={control}
           name="price"
           label={t('services.form.price')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('duration')}
         />
         <MinutesField
           control={control}
@@ -72,7 +77,7 @@ export const ServiceFields = ({ control }: FieldsProps) => {
   );
 };
 
-export const ActiveField = ({ control }: FieldsProps) => {
+export const ActiveField = ({ form: { control } }: FieldsProps) => {
   const { t } = useTranslation();
   const { isPro } = useBusiness();
   const { field } = useController({ control, name: 'isActive' });

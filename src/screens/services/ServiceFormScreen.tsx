@@ -92,9 +92,9 @@ export const ServiceFormScreen = ({
       }
     >
       <DraftBanner form={form} defaultValues={defaultValues} />
-      <ServiceFields control={form.control} />
+      <ServiceFields form={form} />
       <AddOnFields control={form.control} />
-      {service && <ActiveField control={form.control} />}
+      {service && <ActiveField form={form} />}
       {service && (
         <DeleteServiceButton service={service} onDeleted={closeForm} />
       )}
