@@ -7,14 +7,9 @@ from vanward.businesses.models import Business
 from vanward.businesses.tenancy import get_owned
 from vanward.context import AppContext
 from vanward.errors import ConflictError, ErrorCode, UnavailableError
-from vanward.jobs.models import Job, PaymentState
+from vanward.jobs.models import PaymentState
 from vanward.payments.creation import build_payment, get_chargeable_job, insert_payment
-from vanward.payments.job_balance import (
-    close_charge,
-    find_pending_charge,
-    list_job_payments,
-    recalculate_payment_job,
-)
+from vanward.payments.job_balance import close_charge, find_pending_charge, recalculate_payment_job
 from vanward.payments.messages import queue_link
 from vanward.payments.models import Payment, PaymentMethod, PaymentStatus
 from vanward.payments.provider import CHARGE_LIFETIME, ChargeRequest
@@ -98,7 +93,7 @@ def build_charge_request(
 def renew_charge(
     session: Session, context: AppContext, business: Business, payment_id: str, new_id: str | None
 ) -> Payment:
-    """Create a charge like one that expired, failed or was voided."""
+    """Replace a charge that expired, failed or was voided. A job is charged its current balance."""
     payment = get_owned(session, Payment, business, payment_id)
     is_pending = payment.get_status(context.clock()) is PaymentStatus.PENDING
     if not payment.method.is_card or payment.paid_at or is_pending:
@@ -106,25 +101,18 @@ def renew_charge(
     job = get_chargeable_job(session, business, payment.job_id)
     if job and job.payment_state is PaymentState.PAID:
         raise ConflictError(ErrorCode.JOB_ALREADY_PAID, f"Job id={job.id} is paid")
+    amount_cents = job.balance_cents if job and job.balance_cents > 0 else payment.amount_cents
     body = PaymentCreate(
         id=new_id,
         job_id=payment.job_id,
         client_id=payment.client_id,
         description="" if job else payment.line_items[0].name,
-        amount_cents=get_renewal_cents(session, payment, job) if job else payment.amount_cents,
-        tip_cents=payment.owner_tip_cents,
+        amount_cents=amount_cents,
+        # The tip was agreed for the earlier amount.
+        tip_cents=payment.owner_tip_cents if amount_cents == payment.amount_cents else 0,
         method=payment.method,
     )
     return create_charge(session, context, business, body)
-
-
-def get_renewal_cents(session: Session, charge: Payment, job: Job) -> int:
-    """Return the amount of `charge`, limited to the balance if `job` got a payment since."""
-    has_later_payment = any(
-        payment.paid_at and payment.paid_at >= charge.created_at
-        for payment in list_job_payments(session, job)
-    )
-    return min(charge.amount_cents, job.balance_cents) if has_later_payment else charge.amount_cents
 
 
 def send_link(
