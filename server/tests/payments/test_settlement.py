@@ -1,5 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
 from tests.support.owner import deliver_messages, read_json
 from tests.support.payments import (
     CLIENT_PHONE,
@@ -63,21 +65,37 @@ def test_polling_stops_once_the_charge_is_final(context, clock, owner, provider,
     assert not caplog.records
 
 
-def test_a_confirmation_after_expiry_counts(app, api, context, clock, provider, owner):
+def test_a_charge_lasts_24_elapsed_hours_across_a_clock_change(clock, owner):
     clock.set_time(parse_local_time("15:00", "2027-03-13"))
-    payment = create_payment(owner, clientId=owner.create_client()["id"])
+    payment = create_payment(owner)
+
     clock.set_time(parse_local_time("15:59", "2027-03-14"))
-    provider.submit_payment(payment["providerRef"], ChargeState.PROCESSING)
     assert get_payment(owner, payment)["status"] == "pending"
     clock.advance(minutes=1)
-    expire_charges(context)
     assert get_payment(owner, payment)["status"] == "expired"
 
+
+@pytest.fixture
+def late_payment(api, context, clock, provider, owner):
+    """A charge that was submitted at 14:59 on its last day, and confirmed after it expired."""
+    clock.set_time(parse_local_time("15:00", "2027-06-07"))
+    payment = create_payment(owner, clientId=owner.create_client()["id"])
+    clock.set_time(parse_local_time("14:59", "2027-06-08"))
+    provider.submit_payment(payment["providerRef"], ChargeState.PROCESSING)
+    clock.advance(minutes=1)
+    expire_charges(context)
     clock.advance(minutes=1)
     send_notice(api, payment)
+    return get_payment(owner, payment)
 
-    paid = get_payment(owner, payment)
-    assert (paid["status"], paid["paidAt"]) == ("succeeded", format_instant("15:59", "2027-03-14"))
+
+def test_a_confirmation_after_expiry_counts_at_the_time_of_payment(late_payment):
+    assert late_payment["status"] == "succeeded"
+    assert late_payment["paidAt"] == format_instant("14:59", "2027-06-08")
+
+
+@pytest.mark.usefixtures("late_payment")
+def test_a_confirmation_after_expiry_sends_the_receipt(app):
     assert len(deliver_messages(app, CLIENT_PHONE)) == 1
 
 

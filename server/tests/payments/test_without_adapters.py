@@ -40,6 +40,9 @@ def test_cash_works(owner):
     assert create_payment(owner, method="cash")["status"] == "succeeded"
 
 
-def test_the_plan_has_no_price_and_cannot_be_bought(owner):
+def test_the_plan_has_no_price(owner):
     assert read_json(owner.get("/plan"))["monthlyPrice"] is None
+
+
+def test_the_plan_cannot_be_bought(owner):
     assert read_refusal(owner.post("/plan/purchase", json={})) == (409, "billing_unavailable")

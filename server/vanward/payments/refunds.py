@@ -26,16 +26,9 @@ def refund_payment(
 ) -> Payment:
     payment = get_owned(session, Payment, business, payment_id)
     if payment.provider_ref is None:
-        lock_business(session, business.id)
+        return refund_outside_payment(session, context, payment, amount_cents)
     if not payment.paid_at:
         raise create_state_error(payment, "refund")
-
-    if payment.provider_ref is None:
-        if payment.refunded_cents + amount_cents > payment.total_cents:
-            raise RefundLimitError(amount_cents)
-        record_refund(payment, amount_cents, context.clock())
-        recalculate_payment_job(session, payment)
-        return payment
 
     provider = context.gateways.require_payments()
     # Committed on its own, so that a refund is found even if this request fails after making it.
@@ -45,4 +38,18 @@ def refund_payment(
     key = f"{payment.provider_ref}:{amount_cents}:{idempotency_key or payment.refunded_cents}"
     charge = provider.refund_charge(payment.provider_ref, amount_cents, key)
     apply_charge(session, context, payment, charge)
+    return payment
+
+
+def refund_outside_payment(
+    session: Session, context: AppContext, payment: Payment, amount_cents: int
+) -> Payment:
+    """Record money that the owner hands back, with no provider to enforce the limit."""
+    lock_business(session, payment.business_id)
+    if not payment.paid_at:
+        raise create_state_error(payment, "refund")
+    if payment.refunded_cents + amount_cents > payment.total_cents:
+        raise RefundLimitError(amount_cents)
+    record_refund(payment, amount_cents, context.clock())
+    recalculate_payment_job(session, payment)
     return payment

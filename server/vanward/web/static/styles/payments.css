@@ -11,6 +11,10 @@
   font-size: min(2.75rem, 11.5vw);
 }
 
+.payment-heading time {
+  white-space: nowrap;
+}
+
 .payment-form {
   flex: 1;
 }

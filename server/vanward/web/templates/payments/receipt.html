@@ -17,7 +17,7 @@
     <span class="badge tone-success">{{ icon('check') }}{{ t('payments.paid') }}</span>
     {% endif %}
     <span class="amount">{{ total }}</span>
-    <span class="secondary">{{ formatter.format_date(payment.paid_at) }}, {{ formatter.format_time(payment.paid_at) }}</span>
+    <span class="secondary">{{ formatter.format_date(payment.paid_at) }}, <time datetime="{{ payment.paid_at.isoformat() }}">{{ formatter.format_time(payment.paid_at) }}</time></span>
   </h1>
   <hr>
   <dl class="line-items">
