@@ -14,8 +14,10 @@ const openEarnings = async (phone: Phone, owner: Owner) => {
   await phone.openTab('Earnings');
 };
 
-const getTodayBar = (phone: Phone, amount: string) =>
-  phone.page.getByRole('button', { name: `Tuesday, January 12: ${amount}` });
+const expectTodayTotal = (phone: Phone, amount: string) =>
+  expect(
+    phone.page.getByRole('slider', { name: 'Earnings chart' }),
+  ).toHaveAttribute('aria-valuetext', `Tuesday, January 12: ${amount}`);
 
 test.beforeEach(({ owner }) => owner.enablePayouts());
 
@@ -35,7 +37,7 @@ test("acceptance 12: today's bar equals the sum of today's three payments", asyn
 
   await openEarnings(phone, owner);
 
-  await expect(getTodayBar(phone, '$253.79')).toBeVisible();
+  await expectTodayTotal(phone, '$253.79');
 });
 
 test("a partial refund lowers today's earnings", async ({ owner, phone }) => {
@@ -52,7 +54,7 @@ test("a partial refund lowers today's earnings", async ({ owner, phone }) => {
 
   await expect(phone.getText('Partly refunded')).toBeVisible();
   await phone.press('Back');
-  await expect(getTodayBar(phone, '$150.00')).toBeVisible();
+  await expectTodayTotal(phone, '$150.00');
 });
 
 test('undoing a cash payment makes its job unpaid again', async ({
@@ -70,7 +72,7 @@ test('undoing a cash payment makes its job unpaid again', async ({
     .getByRole('button', { name: 'Undo payment' })
     .click();
 
-  await expect(getTodayBar(phone, '$0.00')).toBeVisible();
+  await expectTodayTotal(phone, '$0.00');
   expect((await getJob(owner, job.id)).paymentState).toBe('unpaid');
 });
 

@@ -1,5 +1,5 @@
 import type { IconName } from '../components/Icon';
-import type { Payment } from '../services/api/models';
+import type { Business, Payment } from '../services/api/models';
 
 export const PAYMENT_METHOD_ICONS: Record<Payment['method'], IconName> = {
   qr: 'qrcode',
@@ -7,6 +7,9 @@ export const PAYMENT_METHOD_ICONS: Record<Payment['method'], IconName> = {
   cash: 'cash',
   other: 'swap-horizontal',
 };
+
+export const canTakeCards = (business: Business): boolean =>
+  business.capabilities.cardPayments && business.payoutsEnabled;
 
 export const isCardPayment = ({ method }: Payment): boolean =>
   method === 'qr' || method === 'link';

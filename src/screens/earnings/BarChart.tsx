@@ -1,12 +1,14 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlexAlignType } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 
-import { AppText, Touchable } from '../../components';
+import { AppText } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing, useThemeTokens } from '../../theme';
 
@@ -15,6 +17,8 @@ const MIN_BAR_HEIGHT = 3;
 const VALUE_HEIGHT = 20;
 const AXIS_HEIGHT = 22;
 const EDGE_RATIO = 0.08;
+const MIN_DRAG_DISTANCE = 8;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export const CHART_HEIGHT = MAX_BAR_HEIGHT + VALUE_HEIGHT + AXIS_HEIGHT;
 
 export interface Bar {
@@ -22,8 +26,6 @@ export interface Bar {
   name: string;
   axisLabel: string;
   totalCents: number;
-  isHighlighted: boolean;
-  onPress: () => void;
 }
 
 /** A centered value over a bar near the chart's edge would extend beyond the card. */
@@ -37,14 +39,20 @@ const getValueAlignment = (index: number, barCount: number): FlexAlignType => {
 
 interface BarColumnProps {
   bar: Bar;
+  isHighlighted: boolean;
   maxCents: number;
   valueAlignment: FlexAlignType;
 }
 
-const BarColumn = ({ bar, maxCents, valueAlignment }: BarColumnProps) => {
+const BarColumn = ({
+  bar,
+  isHighlighted,
+  maxCents,
+  valueAlignment,
+}: BarColumnProps) => {
   const { colors } = useThemeTokens();
-  const { formatMoney, formatPrice } = useFormatter();
-  const { totalCents, isHighlighted } = bar;
+  const { formatPrice } = useFormatter();
+  const { totalCents } = bar;
   const targetHeight = Math.max(
     (totalCents / maxCents) * MAX_BAR_HEIGHT,
     MIN_BAR_HEIGHT,
@@ -59,11 +67,7 @@ const BarColumn = ({ bar, maxCents, valueAlignment }: BarColumnProps) => {
   }, [height, targetHeight]);
 
   return (
-    <Touchable
-      aria-label={`${bar.name}: ${formatMoney(totalCents)}`}
-      onPress={bar.onPress}
-      style={[styles.column, isHighlighted && styles.highlighted]}
-    >
+    <View style={[styles.column, isHighlighted && styles.highlighted]}>
       {isHighlighted && (
         <View
           style={[
@@ -90,23 +94,83 @@ const BarColumn = ({ bar, maxCents, valueAlignment }: BarColumnProps) => {
           {bar.axisLabel}
         </AppText>
       </View>
-    </Touchable>
+    </View>
   );
 };
 
-export const BarChart = ({ bars }: { bars: Bar[] }) => {
+interface BarChartProps {
+  bars: Bar[];
+  /** -1 for none. */
+  highlightedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+/** Bars are narrower than a touch target, so the whole chart is one: a tap or a drag selects. */
+export const BarChart = ({
+  bars,
+  highlightedIndex,
+  onSelect,
+}: BarChartProps) => {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const [width, setWidth] = useState(1);
+  const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
   const maxCents = Math.max(1, ...bars.map(bar => bar.totalCents));
+  const highlightedBar = bars[highlightedIndex];
+
+  const clampIndex = (index: number) =>
+    Math.min(Math.max(index, 0), bars.length - 1);
+  const getIndexAt = (x: number) =>
+    clampIndex(Math.floor((x / width) * bars.length));
+
+  const tap = Gesture.Tap()
+    .withTestId('chart-tap')
+    .maxDistance(MIN_DRAG_DISTANCE)
+    .runOnJS(true)
+    .onStart(({ x }) => onSelect(getIndexAt(x)));
+  // A selection loads its payments, so a drag selects only where it ends.
+  const drag = Gesture.Pan()
+    .withTestId('chart-drag')
+    .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+    .failOffsetY([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+    .runOnJS(true)
+    .onUpdate(({ x }) => setDraggedIndex(getIndexAt(x)))
+    .onEnd(({ x }, isCompleted) => isCompleted && onSelect(getIndexAt(x)))
+    .onFinalize(() => setDraggedIndex(null));
+
   return (
-    <View style={styles.chart}>
-      {bars.map((bar, index) => (
-        <BarColumn
-          key={index}
-          bar={bar}
-          maxCents={maxCents}
-          valueAlignment={getValueAlignment(index, bars.length)}
-        />
-      ))}
-    </View>
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+      <View
+        accessible
+        collapsable={false}
+        accessibilityRole="adjustable"
+        aria-label={t('earnings.chart')}
+        aria-valuetext={
+          highlightedBar &&
+          `${highlightedBar.name}: ${formatMoney(highlightedBar.totalCents)}`
+        }
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          onSelect(
+            clampIndex(
+              highlightedIndex + (actionName === 'increment' ? 1 : -1),
+            ),
+          )
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.chart}
+      >
+        {bars.map((bar, index) => (
+          <BarColumn
+            key={index}
+            bar={bar}
+            isHighlighted={index === (draggedIndex ?? highlightedIndex)}
+            maxCents={maxCents}
+            valueAlignment={getValueAlignment(index, bars.length)}
+          />
+        ))}
+      </View>
+    </GestureDetector>
   );
 };
 
@@ -120,8 +184,8 @@ const styles = StyleSheet.create({
   },
   highlighted: { zIndex: 1 },
   bar: { width: '76%', borderRadius: spacing.sm },
-  // Labels can be wider than their column, and must not take a neighbor's presses.
-  overflow: { width: 96, alignItems: 'center', pointerEvents: 'none' },
+  // Labels can be wider than their column.
+  overflow: { width: 96, alignItems: 'center' },
   value: { marginBottom: 2, paddingHorizontal: 3, borderRadius: spacing.xs },
   axis: { height: AXIS_HEIGHT, justifyContent: 'flex-end' },
 });

@@ -9,7 +9,6 @@ import {
   SegmentedControl,
   StatTile,
 } from '../../components';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { PayoutList } from '../payouts/PayoutList';
@@ -31,7 +30,6 @@ const LISTS = ['payments', 'payouts'] as const;
 export const EarningsReport = () => {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const getErrorMessage = useErrorMessage();
   const getRangeLabel = useRangeLabel();
   const today = useToday();
   const [unit, setUnit] = useState<PeriodUnit>('week');
@@ -76,7 +74,7 @@ export const EarningsReport = () => {
             <Banner
               tone="neutral"
               icon="cloud-alert-outline"
-              message={getErrorMessage(error)}
+              message={t('earnings.totalsFailed')}
               action={{ label: t('common.retry'), onPress: refetch }}
             />
           )

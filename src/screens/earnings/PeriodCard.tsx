@@ -23,6 +23,7 @@ import {
   type DayTotal,
   type PeriodUnit,
 } from './earningsPeriod';
+import { SelectionStepper } from './SelectionStepper';
 import { useRangeLabel } from './useRangeLabel';
 
 const ChangeBadge = ({ percent }: { percent: number }) => {
@@ -83,12 +84,14 @@ export const PeriodCard = ({
     return capitalize(formatDate(date, style)).charAt(0);
   };
 
-  const bars = splitPeriod(unit, period).map((range, index) => ({
+  const ranges = splitPeriod(unit, period);
+  const highlightedIndex = ranges.findIndex(range =>
+    isInRange(selectedRange?.from ?? today, range),
+  );
+  const bars = ranges.map((range, index) => ({
     name: getRangeLabel(range),
     axisLabel: getAxisLabel(range.from, index),
     totalCents: sumDays(days ?? [], range).totalCents,
-    isHighlighted: isInRange(selectedRange?.from ?? today, range),
-    onPress: () => onSelect(range.from === selectedRange?.from ? null : range),
   }));
 
   return (
@@ -126,9 +129,22 @@ export const PeriodCard = ({
             {changePercent ? <ChangeBadge percent={changePercent} /> : null}
           </View>
           {days ? (
-            <BarChart bars={bars} />
+            <BarChart
+              bars={bars}
+              highlightedIndex={highlightedIndex}
+              onSelect={index => onSelect(ranges[index] ?? null)}
+            />
           ) : (
             <Skeleton height={CHART_HEIGHT} radius={radii.control} />
+          )}
+          {selectedRange && (
+            <SelectionStepper
+              unit={unit === 'year' ? 'month' : 'day'}
+              range={selectedRange}
+              previousRange={ranges[highlightedIndex - 1]}
+              nextRange={ranges[highlightedIndex + 1]}
+              onSelect={onSelect}
+            />
           )}
         </>
       )}

@@ -12,7 +12,7 @@ import { useBusiness } from '../../hooks/useRecords';
 import type { Job } from '../../services/api/models';
 import { spacing } from '../../theme';
 import { getBalanceCents } from '../../utils/jobs';
-import { getDeliveryState } from '../../utils/payments';
+import { canTakeCards, getDeliveryState } from '../../utils/payments';
 import { useChargeErrorMessage } from '../charge/useChargeErrorMessage';
 import { useSharePayment, useTextLink } from '../payments/usePaymentLink';
 
@@ -62,11 +62,11 @@ export const UnpaidJobRow = ({ job }: { job: Job }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatDate, formatMoney, toDate } = useFormatter();
-  const { capabilities, payoutsEnabled } = useBusiness();
+  const business = useBusiness();
   const isOnline = useIsOnline();
   const { phoneE164 } = useGetJobContact()(job);
   const { sendLink, isSending, delivery } = useSendLink(job);
-  const canText = capabilities.sms && phoneE164 !== null;
+  const canText = business.capabilities.sms && phoneE164 !== null;
   const textAction = delivery ? 'textAgain' : 'text';
   const label = t(`earnings.unpaid.${canText ? textAction : 'share'}`);
   const details = [
@@ -89,7 +89,7 @@ export const UnpaidJobRow = ({ job }: { job: Job }) => {
         }
         onPress={() => navigate('JobDetail', { jobId: job.id })}
       />
-      {capabilities.cardPayments && payoutsEnabled && (
+      {canTakeCards(business) && (
         <Button
           variant="secondary"
           size="compact"

@@ -55,6 +55,7 @@ export const UnpaidJobsScreen = () => {
         keyExtractor={job => job.id}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         contentContainerStyle={{
+          paddingTop: spacing.xs,
           paddingHorizontal: spacing.gutter,
           paddingBottom: spacing.gutter + insets.bottom,
         }}
