@@ -34,6 +34,22 @@ test('restoring without a subscription says so', async ({ owner, phone }) => {
   await expect(phone.getText('no active Pro subscription')).toBeVisible();
 });
 
+test('returning from the store reads the subscription again', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  await phone.launch(owner);
+  await phone.openTab('Settings');
+  await phone.press('Pro plan');
+  await expect(phone.getText('Manage subscription')).toBeVisible();
+  const response = page.waitForResponse('**/plan/refresh');
+
+  await phone.resume();
+
+  expect((await response).ok()).toBe(true);
+});
+
 test('Charge leads to payouts, and takes cards once they are enabled', async ({
   owner,
   phone,

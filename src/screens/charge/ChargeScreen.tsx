@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import {
   AppText,
-  Button,
   Card,
-  Columns,
   DraftBanner,
   ErrorBanner,
   Screen,
@@ -19,9 +17,11 @@ import { useBusiness } from '../../hooks/useRecords';
 import { useScreenExit } from '../../hooks/useScreenExit';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Job, Payment } from '../../services/api/models';
+import { canTakeCards } from '../../utils/payments';
 import { UncachedJob } from '../jobs/UncachedJob';
 import { AmountBreakdown } from '../payments/AmountBreakdown';
 import { JobAmount, SaleFields } from './AmountFields';
+import { ChargeActions } from './ChargeActions';
 import { ChargeNotices } from './ChargeNotices';
 import { OutsidePaymentSheet } from './OutsidePaymentSheet';
 import { TipFields } from './TipFields';
@@ -30,18 +30,14 @@ import { useChargeForm } from './useChargeForm';
 
 type Method = Payment['method'];
 
-/** On a narrower screen, a half-width button has no room for an icon beside its label. */
-const MIN_WIDTH_FOR_ICONS = 375;
-
 const ChargeEditor = ({
   job,
   route,
 }: RootScreenProps<'Charge'> & { job?: Job }) => {
   const { t } = useTranslation();
   const { replaceScreen } = useScreenExit();
-  const { capabilities, payoutsEnabled } = useBusiness();
+  const business = useBusiness();
   const isOnline = useIsOnline();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const getErrorMessage = useChargeErrorMessage();
   const charge = useChargeForm(job, route.params?.clientId);
   const { form, quote, tipCents } = charge;
@@ -70,16 +66,6 @@ const ChargeEditor = ({
     setIsSheetOpen(true);
   };
 
-  const canTakeCards = capabilities.cardPayments && payoutsEnabled;
-  const getCardButtonProps = (method: Method) => {
-    const isLoading = creation.isPending && chosenMethod === method;
-    return {
-      isLoading,
-      isDisabled:
-        !isOnline || !canTakeCards || (creation.isPending && !isLoading),
-      onPress: form.handleSubmit(() => createPayment(method)),
-    };
-  };
   const errorMessage = creation.error && getErrorMessage(creation.error);
   const totalCents = quote.amountCents + tipCents;
 
@@ -89,26 +75,13 @@ const ChargeEditor = ({
       footer={
         <>
           {isOnline && !isSheetOpen && <ErrorBanner message={errorMessage} />}
-          <Button
-            icon="qrcode"
-            label={t('payments.showQr')}
-            {...getCardButtonProps('qr')}
+          <ChargeActions
+            pendingMethod={creation.isPending ? chosenMethod : undefined}
+            onCharge={method =>
+              form.handleSubmit(() => createPayment(method))()
+            }
+            onRecordCash={form.handleSubmit(openSheet)}
           />
-          <Columns>
-            <Button
-              variant="secondary"
-              icon={hasIcons ? 'message-text-outline' : undefined}
-              label={t('charge.textLink')}
-              {...getCardButtonProps('link')}
-            />
-            <Button
-              variant="secondary"
-              icon={hasIcons ? 'cash' : undefined}
-              label={t('charge.paidInCash')}
-              isDisabled={!isOnline || creation.isPending}
-              onPress={form.handleSubmit(openSheet)}
-            />
-          </Columns>
         </>
       }
     >
@@ -127,7 +100,7 @@ const ChargeEditor = ({
           totalCents={totalCents}
         />
       </Card>
-      {canTakeCards && tipCents === 0 && (
+      {canTakeCards(business) && tipCents === 0 && (
         <AppText variant="detail" color="textSecondary" align="center">
           {t('charge.clientTip')}
         </AppText>

@@ -85,7 +85,7 @@ const PaymentDetail = ({
   payment: Payment & { paidAt: string };
 }) => {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { formatDate, formatTime, toDate } = useFormatter();
   const { refresh } = useRefresh();
   const isOnline = useIsOnline();
   const sharePayment = useSharePayment();
@@ -123,8 +123,9 @@ const PaymentDetail = ({
           label={t(`payments.state.${hasRefund ? refundState : 'paid'}`)}
         />
         <AmountFigure amountCents={payment.totalCents} />
-        <AppText variant="detail" color="textSecondary">
-          {formatDateTime(payment.paidAt)}
+        <AppText variant="detail" color="textSecondary" align="center">
+          {formatDate(toDate(payment.paidAt), 'full')},{' '}
+          {formatTime(payment.paidAt)}
         </AppText>
       </View>
       <OverpaymentBanner

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import {
   ErrorState,
@@ -20,6 +21,7 @@ interface PaymentLoaderProps {
 
 /** Reads a payment from the store, or from the server if it is not cached. */
 export const PaymentLoader = ({ paymentId, children }: PaymentLoaderProps) => {
+  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const cachedPayment = usePayment(paymentId);
   const { data, error, refetch } = useApiQuery(
@@ -33,7 +35,7 @@ export const PaymentLoader = ({ paymentId, children }: PaymentLoaderProps) => {
     return children(payment);
   }
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader title={t('payments.title')} />}>
       {error ? (
         <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
       ) : (

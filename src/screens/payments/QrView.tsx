@@ -29,6 +29,9 @@ import { useWaitingStatus } from './useWaitingStatus';
 
 const MAX_WIDTH_RATIO = 0.85;
 const MAX_HEIGHT_RATIO = 0.42;
+const LARGE_TEXT_HEIGHT_RATIO = 0.35;
+/** Larger text for the client would push the owner's status line off the screen. */
+const CLIENT_FONT_SCALE_LIMIT = 1.2;
 
 const WaitingStatus = ({ payment }: { payment: Payment }) => {
   const { state, icon, label } = useWaitingStatus(payment);
@@ -58,7 +61,11 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
   const business = useBusiness();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const heightRatio =
+    fontScale > CLIENT_FONT_SCALE_LIMIT
+      ? LARGE_TEXT_HEIGHT_RATIO
+      : MAX_HEIGHT_RATIO;
   const { textLink, isTexting } = useTextLink();
   useKeepAwake();
 
@@ -94,6 +101,7 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
             color="onGradient"
             align="center"
             numberOfLines={2}
+            maxFontSizeMultiplier={CLIENT_FONT_SCALE_LIMIT}
           >
             {business.name}
           </AppText>
@@ -102,10 +110,15 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
         <QrCode
           value={payment.url}
           label={t('payments.qrLabel')}
-          size={Math.min(width * MAX_WIDTH_RATIO, height * MAX_HEIGHT_RATIO)}
+          size={Math.min(width * MAX_WIDTH_RATIO, height * heightRatio)}
         />
         <View style={styles.instructions}>
-          <AppText variant="heading" color="onGradient" align="center">
+          <AppText
+            variant="heading"
+            color="onGradient"
+            align="center"
+            maxFontSizeMultiplier={CLIENT_FONT_SCALE_LIMIT}
+          >
             {t('payments.scan')}
           </AppText>
           <WaitingStatus payment={payment} />

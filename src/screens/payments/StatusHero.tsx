@@ -7,11 +7,12 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { AppText, Icon, TintedCircle, type IconName } from '../../components';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radii, spacing, tones, useThemeTokens, type Tone } from '../../theme';
 import { AmountFigure } from './AmountFigure';
 
-const OUTER_SIZE = 112;
-const INNER_SIZE = 76;
+const REGULAR_SIZES = { outer: 112, inner: 76, icon: 40 };
+const NARROW_SIZES = { outer: 80, inner: 56, icon: 30 };
 
 interface StatusHeroProps {
   icon: IconName;
@@ -30,6 +31,12 @@ export const StatusHero = ({
   message,
 }: StatusHeroProps) => {
   const { colors } = useThemeTokens();
+  const isNarrow = useIsNarrow();
+  const {
+    outer,
+    inner,
+    icon: iconSize,
+  } = isNarrow ? NARROW_SIZES : REGULAR_SIZES;
   // The foreground of the travel tone is darkened for text, and looks brown as a fill.
   const isTravel = tone === 'travel';
   const backgroundColor = colors[isTravel ? 'travel' : tones[tone].foreground];
@@ -43,15 +50,19 @@ export const StatusHero = ({
   }, [scale]);
 
   return (
-    <View aria-live="polite" style={styles.hero}>
+    <View aria-live="polite" style={[styles.hero, !isNarrow && styles.regular]}>
       <View style={styles.mark}>
-        <TintedCircle tone={tone} size={OUTER_SIZE}>
+        <TintedCircle tone={tone} size={outer}>
           <Animated.View
-            style={[styles.circle, { backgroundColor }, scaleStyle]}
+            style={[
+              styles.circle,
+              { width: inner, height: inner, backgroundColor },
+              scaleStyle,
+            ]}
           >
             <Icon
               name={icon}
-              size={40}
+              size={iconSize}
               color={isTravel ? 'onBrandAccent' : 'surface'}
             />
           </Animated.View>
@@ -71,11 +82,14 @@ export const StatusHero = ({
 };
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.xs, paddingVertical: spacing.lg },
+  hero: { gap: spacing.xs, paddingBottom: spacing.sm },
+  regular: {
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
   mark: { alignItems: 'center', paddingBottom: spacing.sm },
   circle: {
-    width: INNER_SIZE,
-    height: INNER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -15,6 +15,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useBusiness } from '../../hooks/useRecords';
 import type { Schemas } from '../../services/api/models';
 import type { Tone } from '../../theme';
+import { canTakeCards } from '../../utils/payments';
 
 const TONES: Record<Schemas['PayoutState'], Tone> = {
   pending: 'neutral',
@@ -46,17 +47,33 @@ const PayoutRow = ({ payout }: { payout: Schemas['PayoutResponse'] }) => {
   );
 };
 
+export const CardsUnavailable = () => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="credit-card-off-outline"
+      tone="neutral"
+      title={t('payouts.unavailable.title')}
+      message={t('payouts.unavailable.message')}
+    />
+  );
+};
+
 export const PayoutList = () => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const getErrorMessage = useErrorMessage();
-  const { payoutsStatus, payoutsEnabled } = useBusiness();
+  const business = useBusiness();
+  const { capabilities, payoutsStatus } = business;
   const { data, error, refetch } = useApiQuery(
     '/payouts',
     {},
-    { skip: !payoutsEnabled },
+    { skip: !canTakeCards(business) },
   );
 
+  if (!capabilities.cardPayments) {
+    return <CardsUnavailable />;
+  }
   if (payoutsStatus !== 'enabled') {
     return (
       <EmptyState

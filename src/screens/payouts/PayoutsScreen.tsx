@@ -1,10 +1,7 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import {
   Button,
-  EmptyState,
   ErrorBanner,
   ListCard,
   ListRow,
@@ -12,9 +9,11 @@ import {
   Screen,
   ScreenHeader,
   SectionHeader,
+  showToast,
   type IconName,
 } from '../../components';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useAppActivation } from '../../hooks/useAppActivation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -22,7 +21,7 @@ import { useBusiness } from '../../hooks/useRecords';
 import type { Schemas } from '../../services/api/models';
 import type { Tone } from '../../theme';
 import { StatusHero } from '../payments/StatusHero';
-import { PayoutList } from './PayoutList';
+import { CardsUnavailable, PayoutList } from './PayoutList';
 
 const APPEARANCES: Record<
   Schemas['PayoutsStatus'],
@@ -40,33 +39,17 @@ const STEPS = [
   { name: 'cards', icon: 'qrcode' },
 ] as const;
 
-/** Asks the processor for the account's status when the owner returns from its web page. */
-const useStatusRefresh = () => {
-  const { payoutAccountId } = useBusiness();
-  const refresh = useApiMutation(api => api.post('/payouts/refresh'));
-  const handleAppStateChange = useEffectEvent((state: string) => {
-    if (state === 'active' && payoutAccountId) {
-      refresh.run();
-    }
-  });
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      handleAppStateChange(state),
-    );
-    return () => subscription.remove();
-  }, []);
-
-  return refresh;
-};
-
 export const PayoutsScreen = () => {
   const { t } = useTranslation();
   const externalApps = useExternalApps();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const { capabilities, payoutsStatus: status } = useBusiness();
-  const refresh = useStatusRefresh();
+  const {
+    capabilities,
+    payoutAccountId,
+    payoutsStatus: status,
+  } = useBusiness();
+  const refresh = useApiMutation(api => api.post('/payouts/refresh'));
   const onboarding = useApiMutation(async api => {
     const { onboardingUrl } = await api.post('/payouts/onboarding');
     if (onboardingUrl) {
@@ -76,15 +59,23 @@ export const PayoutsScreen = () => {
   const action = status === 'in_review' ? refresh : onboarding;
   const header = <ScreenHeader title={t('earnings.payouts')} />;
 
+  useAppActivation(() => {
+    if (payoutAccountId) {
+      refresh.run();
+    }
+  });
+
+  const checkStatus = async () => {
+    const result = await refresh.run();
+    if (result.ok && result.data.status === 'in_review') {
+      showToast(t('payouts.stillInReview'));
+    }
+  };
+
   if (!capabilities.cardPayments) {
     return (
       <Screen header={header}>
-        <EmptyState
-          icon="credit-card-off-outline"
-          tone="neutral"
-          title={t('payouts.unavailable.title')}
-          message={t('payouts.unavailable.message')}
-        />
+        <CardsUnavailable />
       </Screen>
     );
   }
@@ -102,7 +93,7 @@ export const PayoutsScreen = () => {
             label={t(`payouts.status.${status}.action`)}
             isLoading={action.isPending}
             isDisabled={!isOnline}
-            onPress={action.run}
+            onPress={status === 'in_review' ? checkStatus : onboarding.run}
           />
         </>
       }

@@ -1,10 +1,10 @@
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
   Card,
+  GradientBackground,
   ProBenefitList,
   ProgressBar,
   StatusBadge,
@@ -14,51 +14,56 @@ import { useMonthlyJobCount } from '../../hooks/useJobs';
 import { useToday } from '../../hooks/useNow';
 import { useBusiness } from '../../hooks/useRecords';
 import type { Schemas } from '../../services/api/models';
-import { createThemedStyles, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 
-interface PlanCardProps {
+interface PlanHeadingProps {
   name: string;
   summary?: string | null;
   isCurrent: boolean;
+  isOnGradient?: boolean;
 }
 
-const PlanCard = ({
+const PlanHeading = ({
   name,
   summary,
   isCurrent,
-  children,
-}: PropsWithChildren<PlanCardProps>) => {
+  isOnGradient,
+}: PlanHeadingProps) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <Card style={[styles.card, isCurrent && styles.current]}>
-      <View>
-        <View style={styles.header}>
-          <AppText role="heading" variant="title">
-            {name}
-          </AppText>
-          {isCurrent && <StatusBadge label={t('plan.current')} />}
-        </View>
-        {summary ? <AppText color="textSecondary">{summary}</AppText> : null}
+    <View>
+      <View style={styles.title}>
+        <AppText
+          role="heading"
+          variant="title"
+          color={isOnGradient ? 'onGradient' : 'text'}
+        >
+          {name}
+        </AppText>
+        {isCurrent && <StatusBadge label={t('plan.current')} />}
       </View>
-      {children}
-    </Card>
+      {summary ? (
+        <AppText color={isOnGradient ? 'onGradient' : 'textSecondary'}>
+          {summary}
+        </AppText>
+      ) : null}
+    </View>
   );
 };
 
 export const FreePlanCard = ({ limits }: { limits: Schemas['PlanLimits'] }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const used = useMonthlyJobCount(useToday());
   const limit = limits.jobsPerMonth;
   const usage = t('home.meter.label', { used, limit });
 
   return (
-    <PlanCard
-      isCurrent
-      name={t('common.free')}
-      summary={t('plan.freeSummary', { limit })}
-    >
+    <Card style={styles.free}>
+      <PlanHeading
+        isCurrent
+        name={t('common.free')}
+        summary={t('plan.freeSummary', { limit })}
+      />
       <View style={styles.meter}>
         <AppText variant="label">{usage}</AppText>
         <ProgressBar
@@ -67,7 +72,7 @@ export const FreePlanCard = ({ limits }: { limits: Schemas['PlanLimits'] }) => {
           color={used >= limit ? 'travel' : 'primary'}
         />
       </View>
-    </PlanCard>
+    </Card>
   );
 };
 
@@ -83,29 +88,43 @@ export const ProPlanCard = ({ plan }: { plan?: Schemas['PlanResponse'] }) => {
   const renewsAt = isPro && planStatus === 'active' && plan?.planRenewsAt;
 
   return (
-    <PlanCard
-      isCurrent={isPro}
-      name={t('common.pro')}
-      summary={plan?.isPlanGranted ? t('plan.granted') : priceText}
-    >
-      <ProBenefitList />
-      {renewsAt ? (
-        <AppText variant="detail" color="textSecondary">
-          {t('plan.renews', { date: formatDate(toDate(renewsAt), 'full') })}
-        </AppText>
-      ) : null}
-    </PlanCard>
+    <Card style={styles.pro}>
+      <View style={styles.proHeading}>
+        <GradientBackground />
+        <PlanHeading
+          isOnGradient
+          isCurrent={isPro}
+          name={t('common.pro')}
+          summary={plan?.isPlanGranted ? t('plan.granted') : priceText}
+        />
+      </View>
+      <View style={styles.proBody}>
+        <ProBenefitList />
+        {renewsAt ? (
+          <AppText variant="detail" color="textSecondary">
+            {t('plan.renews', { date: formatDate(toDate(renewsAt), 'full') })}
+          </AppText>
+        ) : null}
+      </View>
+    </Card>
   );
 };
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: spacing.lg, borderWidth: 2, borderColor: colors.transparent },
-  current: { borderColor: colors.primary },
-  header: {
+const styles = StyleSheet.create({
+  title: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  free: { gap: spacing.lg },
   meter: { gap: spacing.sm },
-}));
+  pro: { padding: 0 },
+  proHeading: {
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    overflow: 'hidden',
+  },
+  proBody: { gap: spacing.lg, padding: spacing.lg },
+});

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button, ConfirmationSheet } from '../../components';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useAppActivation } from '../../hooks/useAppActivation';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useBusiness } from '../../hooks/useRecords';
 
@@ -17,6 +19,10 @@ export const SubscriptionActions = () => {
   const externalApps = useExternalApps();
   const isPastDue = useBusiness().planStatus === 'past_due';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const refresh = useApiMutation(api => api.post('/plan/refresh'));
+
+  // The server would otherwise find a change made in the store only at its next poll.
+  useAppActivation(refresh.run);
 
   const openStore = () => {
     setIsSheetOpen(false);
