@@ -1,15 +1,12 @@
-import type { Payment } from '../src/services/api/models';
 import { expect, test } from './support';
+import { createPayment } from './support/payments';
 
 test('a client adds a tip, pays by card and sees the receipt', async ({
   owner,
   page,
 }) => {
   await owner.enablePayouts();
-  const payment = await owner.api.post<Payment>('/payments', {
-    amountCents: 12990,
-    method: 'qr',
-  });
+  const payment = await createPayment(owner, { amountCents: 12990 });
   const total = /149[.,]39/;
 
   await page.goto(payment.url);

@@ -1,24 +1,17 @@
-import type { Payment } from '../../src/services/api/models';
 import {
   API_URL,
   captureScreen,
   devApi,
   expect,
   LONG_BUSINESS_NAME,
-  type Owner,
   test,
   toInstant,
 } from '../support';
 import { BROWSER_LOCALES, getPageText } from '../support/pageTexts';
-
-const createCharge = (owner: Owner, fields: object = {}) =>
-  owner.api.post<Payment>('/payments', {
-    amountCents: 6000,
-    method: 'qr',
-    ...fields,
-  });
+import { createPayment, setProviderAvailability } from '../support/payments';
 
 test.beforeEach(({ owner }) => owner.enablePayouts());
+test.afterEach(() => setProviderAvailability(true));
 
 for (const { language, locale } of BROWSER_LOCALES) {
   const payLabel = getPageText(language, 'payments', 'payTotal');
@@ -40,7 +33,7 @@ for (const { language, locale } of BROWSER_LOCALES) {
         toInstant('10:00'),
         { addOnIds: ['suv'] },
       );
-      const payment = await createCharge(owner, {
+      const payment = await createPayment(owner, {
         jobId: job.id,
         amountCents: job.totalCents,
       });
@@ -69,17 +62,17 @@ for (const { language, locale } of BROWSER_LOCALES) {
 
     test('payment pages that cannot be paid', async ({ owner, page }) => {
       await owner.api.patch('/business', { name: LONG_BUSINESS_NAME });
-      const replaced = await createCharge(owner);
+      const replaced = await createPayment(owner);
       await owner.api.post(`/payments/${replaced.id}/cancel`);
       await page.goto(replaced.url);
       await captureScreen(page, 'pay-page-replaced');
 
-      const failed = await createCharge(owner);
+      const failed = await createPayment(owner);
       await owner.api.post(`/dev/payments/${failed.id}/fail`);
       await page.goto(failed.url);
       await captureScreen(page, 'pay-page-failed');
 
-      const processing = await createCharge(owner);
+      const processing = await createPayment(owner);
       await page.goto(processing.url);
       await page.getByRole('button', { name: payLabel }).click();
       await page.getByRole('button', { name: 'Confirms late' }).click();
@@ -88,10 +81,40 @@ for (const { language, locale } of BROWSER_LOCALES) {
       await page.route(processing.url, route => route.abort('aborted'));
       await captureScreen(page, 'pay-page-processing');
 
-      const expired = await createCharge(owner);
+      const expired = await createPayment(owner);
       await devApi.put('/dev/clock', { now: expired.expiresAt });
       await page.goto(expired.url);
       await captureScreen(page, 'pay-page-expired');
+    });
+
+    test('payment page errors', async ({ owner, page }) => {
+      const payment = await createPayment(owner);
+      await page.goto(payment.url);
+      await page
+        .getByText(getPageText(language, 'payments', 'otherTip'))
+        .click();
+      await page.getByRole('textbox').fill('99999');
+      await page.getByRole('textbox').press('Enter');
+      await page.locator('[aria-invalid]').waitFor();
+      await captureScreen(page, 'pay-page-tip-error');
+
+      await page.goto(payment.url);
+      await setProviderAvailability(false);
+      await page.getByRole('button', { name: payLabel }).click();
+      await page.getByRole('alert').waitFor();
+      await captureScreen(page, 'pay-page-outage');
+    });
+
+    test('paused cards and an undone receipt', async ({ owner, page }) => {
+      const paused = await createPayment(owner);
+      await owner.api.put('/dev/payouts', { status: 'failed' });
+      await page.goto(paused.url);
+      await captureScreen(page, 'pay-page-paused');
+
+      const undone = await createPayment(owner, { method: 'cash' });
+      await owner.api.post(`/payments/${undone.id}/undo`);
+      await page.goto(undone.url);
+      await captureScreen(page, 'receipt-page-undone');
     });
 
     test('return from bank setup', async ({ page }) => {

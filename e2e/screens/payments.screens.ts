@@ -105,12 +105,13 @@ test('earnings', async ({ owner, phone, page }) => {
   await phone.openTab('Earnings');
   await captureScreen(page, 'earnings');
   await phone.openTab('Month');
-  await phone.press('Friday, January 8');
+  await page.getByRole('slider').click({ position: { x: 76, y: 60 } });
+  await phone.getText('Friday, January 8').first().waitFor();
   await captureScreen(page, 'earnings-month');
   await phone.openTab('Year');
   await phone.openTab('Payouts');
   await expect(phone.getText(/^Arrived/).first()).toBeVisible();
-  await captureScreen(page, 'earnings-year-payouts');
+  await captureScreen(page, 'earnings-year-payouts', { height: 1300 });
   await phone.press(/^Unpaid/);
   await captureScreen(page, 'earnings-unpaid');
 });
@@ -157,6 +158,8 @@ test('tax, branding and plan', async ({ owner, phone, page }) => {
   await phone.fill('Tax rate', '8.25');
   await captureScreen(page, 'tax');
   await phone.press(/^Save$/);
+  await phone.getText('Saved', { exact: true }).waitFor();
+  await phone.getText('Saved', { exact: true }).waitFor({ state: 'hidden' });
   await phone.press('Receipt branding');
   await phone.fill('Footer', 'Thank you! See you in four weeks.');
   await captureScreen(page, 'receipt-branding');

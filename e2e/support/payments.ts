@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Job, Payment, SyncResponse } from '../../src/services/api/models';
 import { API_URL } from './environment';
-import type { Owner } from './owner';
+import { devApi, type Owner } from './owner';
 import type { Phone } from './phone';
 import { toInstant } from './sampleData';
 
@@ -42,6 +42,10 @@ export const createPayment = (owner: Owner, fields: object = {}) =>
 export const confirmPayment = (owner: Owner, payment: Payment) =>
   owner.api.post(`/dev/payments/${payment.id}/confirm`);
 
+/** The fake provider is shared, so a test that starts an outage must also end it. */
+export const setProviderAvailability = (isAvailable: boolean) =>
+  devApi.put('/dev/provider', { isAvailable });
+
 export const getLatestPayment = async (owner: Owner): Promise<Payment> => {
   const { items } = await owner.api.get<{ items: Payment[] }>('/payments');
   if (!items[0]) {
@@ -71,6 +75,17 @@ export const reportReceiptsAsDelayed = (page: Page) =>
       };
     }
     await route.fulfill({ response, json });
+  });
+
+/** Makes each sync describe the business as a server without payment and billing adapters does. */
+export const reportAdaptersAsMissing = (page: Page) =>
+  page.route(`${API_URL}/{sync,session,business}*`, async route => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(
+      /"(cardPayments|billing)":true/g,
+      '"$1":false',
+    );
+    await route.fulfill({ response, body });
   });
 
 /** Opens Charge from Home, through the job of `clientName`. */
