@@ -4,6 +4,7 @@ import type { ApiFailure } from '../services/api/errors';
 import type { JobCreate, JobPatch, SeriesScope } from '../services/api/models';
 import { accountLoaded } from './accountLoaded';
 import { changesPulled } from './recordsReducer';
+import { removeSupersededEdits } from './supersededEdits';
 
 export type JobChange = { jobId: string } & (
   | { type: 'create'; body: JobCreate }
@@ -28,12 +29,12 @@ export const queueSlice = createSlice({
     mutationQueued(state, { payload }: PayloadAction<Mutation>) {
       state.push(payload);
     },
-    mutationAccepted(state, { payload: key }: PayloadAction<string>) {
-      const mutation = state.find(entry => entry.key === key);
-      if (mutation) {
-        mutation.status = 'accepted';
-      }
-    },
+    mutationAccepted: (state, { payload: key }: PayloadAction<string>) =>
+      removeSupersededEdits(
+        state.map(entry =>
+          entry.key === key ? { ...entry, status: 'accepted' } : entry,
+        ),
+      ),
     /** The job's later mutations build on the refused one, so they are refused with it. */
     mutationRefused(
       state,
@@ -48,14 +49,13 @@ export const queueSlice = createSlice({
     },
     mutationWithdrawn: (state, { payload: key }: PayloadAction<string>) =>
       state.filter(entry => entry.key !== key),
-    refusalsRetried(state, { payload: jobId }: PayloadAction<string>) {
-      for (const entry of state) {
-        if (entry.jobId === jobId && entry.status === 'refused') {
-          entry.status = 'pending';
-          entry.refusal = null;
-        }
-      }
-    },
+    /** A later edit that is still pending may have reached the server, so it also supersedes. */
+    refusalsRetried: (state, { payload: jobId }: PayloadAction<string>) =>
+      removeSupersededEdits(state).map(entry =>
+        entry.jobId === jobId && entry.status === 'refused'
+          ? { ...entry, status: 'pending', refusal: null }
+          : entry,
+      ),
     refusalsDismissed: (state, { payload: jobId }: PayloadAction<string>) =>
       state.filter(
         entry => entry.jobId !== jobId || entry.status !== 'refused',
