@@ -16,5 +16,10 @@ export interface UserState {
 
 /** Replaces all per-user state in one step, so that two accounts never mix. */
 export const accountLoaded = createAction<
-  UserState & { account: Account; token: string | null }
+  UserState & {
+    account: Account;
+    token: string | null;
+    /** True when the user of an expired session signs in again. */
+    isSameUser: boolean;
+  }
 >('accountLoaded');

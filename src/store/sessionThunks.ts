@@ -12,12 +12,13 @@ import type { AppThunk } from './types';
 
 const loadAccount =
   (account: Account, token: string | null): AppThunk =>
-  async (dispatch, _getState, { persistence, services }) => {
+  async (dispatch, getState, { persistence, services }) => {
     const userState = await persistence.loadUserState(
       account.userId,
       services.clock.now(),
     );
-    dispatch(accountLoaded({ ...userState, account, token }));
+    const isSameUser = getState().session.account?.userId === account.userId;
+    dispatch(accountLoaded({ ...userState, account, token, isSameUser }));
     persistence.markUserStateSaved();
     dispatch(queryApi.util.resetApiState());
   };
