@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { getRetryDelayMs } from '../services/sync/backoff';
 import { openLiveConnection } from '../services/sync/liveConnection';
@@ -11,18 +10,9 @@ import {
 } from '../store/hooks';
 import { resumeApp } from '../store/resumeApp';
 import { tokenRejected } from '../store/sessionSlice';
+import { useIsForeground } from './useIsForeground';
 import { useLeaveAlerts } from './useLeaveAlerts';
 import { useTravelRecalculation } from './useTravelRecalculation';
-
-/** iOS reports `inactive` during system prompts and the app switcher; that is still foreground. */
-const useIsForeground = (): boolean => {
-  const [appState, setAppState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
-    return () => subscription.remove();
-  }, []);
-  return appState !== 'background';
-};
 
 const useLiveUpdates = (isEnabled: boolean) => {
   const store = useAppStore();
