@@ -24,3 +24,23 @@ test('text is shared as a message, which both platforms accept', async () => {
 
   expect(libraries.share.share).toHaveBeenCalledWith({ message: 'Hi' });
 });
+
+const openRejectedUrl = (platform: 'ios' | 'android', url: string) => {
+  const libraries = createLibraries();
+  libraries.linking.openURL.mockRejectedValue(new Error('Unable to open URL'));
+  return createExternalApps({ ...libraries, platform }).openUrl(url);
+};
+
+test('on iOS, canceling the call prompt is not an error', async () => {
+  await expect(openRejectedUrl('ios', 'tel:+1555')).resolves.toBeUndefined();
+});
+
+test.each([
+  ['android', 'tel:+1555'],
+  ['ios', 'mailto:ana@example.com'],
+] as const)(
+  'on %s, %s rejects without an app for it',
+  async (platform, url) => {
+    await expect(openRejectedUrl(platform, url)).rejects.toThrow('Unable');
+  },
+);

@@ -13,7 +13,17 @@ export const createExternalApps = ({
   share,
   platform,
 }: ExternalAppLibraries): ExternalApps => ({
-  openUrl: url => linking.openURL(url),
+  async openUrl(url) {
+    try {
+      await linking.openURL(url);
+    } catch (error) {
+      // iOS asks before it dials, and reports Cancel as a failure.
+      const isCanceledCall = platform === 'ios' && url.startsWith('tel:');
+      if (!isCanceledCall) {
+        throw error;
+      }
+    }
+  },
 
   // A geo: address lets an Android user choose among the installed navigation apps.
   openDirections: ({ lat, lng }) =>
