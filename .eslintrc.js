@@ -32,6 +32,13 @@ module.exports = {
             message: 'Hermes on iOS lacks it for numbers.',
           },
         ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'Property[key.name=/^(notation|signDisplay)$/]',
+            message: 'Hermes on iOS lacks this option of Intl.NumberFormat.',
+          },
+        ],
         'no-restricted-imports': [
           'error',
           {

@@ -1,3 +1,4 @@
+// @ts-check
 import * as notifee from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NativePicker, {
@@ -39,11 +40,12 @@ import { createWebContent } from './src/services/native/webContent';
 
 const platform = Platform.OS;
 const storage = createAsyncStorage('vanward');
+/** @type {{ getConstants(): { scriptURL: string } }} */
+const sourceCode = TurboModuleRegistry.getEnforcing('SourceCode');
 const apiUrl = resolveApiUrl({
-  // Babel replaces this expression with the variable's value at build time.
+  // @ts-expect-error The app has no Node types. Babel inlines the value at build time.
   configuredUrl: process.env.VANWARD_API_URL,
-  bundleUrl:
-    TurboModuleRegistry.getEnforcing('SourceCode').getConstants().scriptURL,
+  bundleUrl: sourceCode.getConstants().scriptURL,
 });
 
 /** @type {import('./src/services/deviceServices').DeviceServices} */
