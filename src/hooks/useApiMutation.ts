@@ -9,7 +9,7 @@ import {
 import { addIdempotencyKeys } from '../services/api/idempotency';
 import { useStoreContext } from '../store/hooks';
 
-export interface ApiMutation<Input, Data> {
+interface ApiMutation<Input, Data> {
   /** Resolves after the write and the sync that follows it. */
   run(input: Input): Promise<ApiResult<Data>>;
   isPending: boolean;

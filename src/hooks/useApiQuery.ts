@@ -16,7 +16,7 @@ interface QuerySettings {
   pollingIntervalMs?: number;
 }
 
-export interface ApiQuery<Data> {
+interface ApiQuery<Data> {
   /** The answer for the current arguments. */
   data: Data | undefined;
   /** The latest answer for any arguments. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { catchApiError, type ApiFailure } from '../services/api/errors';
 
-export interface Page<Item> {
+interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }

@@ -11,7 +11,7 @@ const MAX_PENDING_ALERTS = 50;
 /** notifee rejects a time that is not in the future. */
 const OVERDUE_ALERT_DELAY_MS = 2_000;
 
-export interface AlertPlan {
+interface AlertPlan {
   jobs: Job[];
   permissions: AlertPermissions;
   channelName: string;

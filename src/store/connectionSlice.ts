@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface ConnectionState {
+interface ConnectionState {
   /** Whether the phone has a network. */
   isConnected: boolean;
   /** Whether the latest request got a response. */

@@ -15,7 +15,7 @@ export interface CalendarDay {
   timeBlocks: TimeBlock[];
 }
 
-export type JobSyncState = 'saved' | 'pending' | 'refused';
+type JobSyncState = 'saved' | 'pending' | 'refused';
 
 /** A row with its instants parsed once, so that a date filter compares only numbers. */
 interface Span<Row> {

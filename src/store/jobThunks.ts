@@ -16,7 +16,7 @@ import {
 import type { RootState } from './rootReducer';
 import type { AppThunk } from './types';
 
-export type JobWriteResult =
+type JobWriteResult =
   | { status: 'saved' | 'queued'; jobId: string }
   | { status: 'refused'; error: ApiFailure };
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { accountLoaded, type Account } from './accountLoaded';
 
-export interface SessionState {
+interface SessionState {
   /** The owner of the per-user state. An expired session keeps it. */
   account: Account | null;
   token: string | null;

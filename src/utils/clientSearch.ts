@@ -1,7 +1,7 @@
 import type { Client } from '../services/api/models';
 import { normalizeSearchText } from './text';
 
-export interface ClientEntry {
+interface ClientEntry {
   client: Client;
   /** The initial of the name, or `#`. */
   section: string;

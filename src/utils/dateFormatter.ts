@@ -28,7 +28,7 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 // Hermes has no Intl.RelativeTimeFormat.
 const RELATIVE_DAY_NAMES: Record<Language, Record<number, string>> = {

@@ -8,7 +8,7 @@ import { appendUnit } from './text';
 const METERS_PER_KILOMETER = 1000;
 const METERS_PER_MILE = 1609.344;
 
-export interface FormatterSettings {
+interface FormatterSettings {
   timezone: string;
   currency: string;
   /** The country whose phone numbers are shown without a country code. */

@@ -21,9 +21,9 @@ export interface Drive {
   isEstimated: boolean;
 }
 
-export type Stop = Pick<Job, 'start' | 'end' | 'bufferMin' | 'address'>;
+type Stop = Pick<Job, 'start' | 'end' | 'bufferMin' | 'address'>;
 
-export interface Conflict {
+interface Conflict {
   /** `previous_job`: the owner would be late for the candidate. `next_job`: for `other`. */
   kind: 'previous_job' | 'next_job';
   other: Job;
