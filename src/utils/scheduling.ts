@@ -21,7 +21,7 @@ export interface Drive {
   isEstimated: boolean;
 }
 
-type Stop = Pick<Job, 'start' | 'end' | 'bufferMin' | 'address'>;
+export type Stop = Pick<Job, 'start' | 'end' | 'bufferMin' | 'address'>;
 
 interface Conflict {
   /** `previous_job`: the owner would be late for the candidate. `next_job`: for `other`. */
