@@ -46,6 +46,13 @@ test('address search without an answer', async ({ phone, page }) => {
   await phone.fill('Address', 'Pilcomayo');
   await captureScreen(page, 'address-loading');
 
+  await page.route(`${API_URL}/addresses?query=Zabala`, route =>
+    route.fulfill({ status: 503 }),
+  );
+  await phone.fill('Address', 'Zabala');
+  await phone.getText('Try again').waitFor();
+  await captureScreen(page, 'address-error');
+
   await phone.setOffline(true);
   await phone.fill('Address', 'Pilcomayo 4821');
   await phone.getText('Address search works once').waitFor();

@@ -16,6 +16,9 @@ test('client import', async ({ owner, phone, page }) => {
   await phone.openTab('Clients');
   await phone.press('Import clients');
   await captureScreen(page, 'import');
+  await phone.setOffline(true);
+  await captureScreen(page, 'import-offline');
+  await phone.setOffline(false);
 
   await chooseImportFile(phone, 'PK\x03\x04', 'clients.xlsx');
   await expect(phone.getText('save the list as CSV')).toBeVisible();
@@ -49,6 +52,24 @@ test('export', async ({ owner, phone, page }) => {
   await page.getByRole('switch').click();
   await expect(phone.getText('Share the link')).toBeVisible();
   await captureScreen(page, 'export', { height: 900 });
+  await phone.press('Replace the link');
+  await captureScreen(page, 'export-replace-link');
+  await phone.press('Cancel');
   await phone.setOffline(true);
   await captureScreen(page, 'export-offline');
+});
+
+test('export without the calendar link', async ({ owner, phone, page }) => {
+  await page.route(`${API_URL}/calendar-feed`, route =>
+    route.fulfill({ status: 503 }),
+  );
+  await phone.launch(owner);
+  await phone.openTab('Settings');
+  await phone.press('Export');
+  await expect(phone.getText("This didn't load")).toBeVisible();
+  await captureScreen(page, 'export-error');
+
+  await page.route(`${API_URL}/calendar-feed`, () => {});
+  await phone.press('Try again');
+  await captureScreen(page, 'export-loading');
 });

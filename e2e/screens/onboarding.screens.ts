@@ -28,6 +28,15 @@ test('sign in', async ({ phone, page }) => {
   await captureScreen(page, 'sign-in-wrong-code');
 });
 
+test('sign in without a connection', async ({ phone, page }) => {
+  await phone.launch(undefined, { isOffline: true });
+  await phone.openTab('E-mail');
+  await phone.fill('E-mail address', 'sam@example.com');
+  await phone.press('Send code');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-offline');
+});
+
 test('expired session', async ({ owner, phone, page }) => {
   await owner.api.delete('/session');
   await phone.launch(owner);
@@ -49,6 +58,8 @@ test('setup', async ({ phone, page }) => {
   await captureScreen(page, 'setup-names');
 
   await phone.press('Continue');
+  await expect(phone.getText('Step 2 of 3')).toBeVisible();
+  await captureScreen(page, 'setup-location-empty');
   await chooseBaseAddress(phone);
   await captureScreen(page, 'setup-location');
 

@@ -35,6 +35,8 @@ test('settings on the pro plan', async ({ owner, phone, page }) => {
 
   await phone.press('Delete account');
   await captureScreen(page, 'settings-delete-account');
+  await phone.setOffline(true);
+  await captureScreen(page, 'settings-delete-account-offline');
 });
 
 test('settings on the free plan, with long names', async ({

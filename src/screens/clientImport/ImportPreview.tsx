@@ -16,7 +16,6 @@ import {
   SectionHeader,
   SegmentedControl,
 } from '../../components';
-import { useAndroidBackPress } from '../../hooks/useAndroidBackPress';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
@@ -54,7 +53,6 @@ export const ImportPreview = ({
   const { formatNumber } = useFormatter();
   const isOnline = useIsOnline();
   const [filter, setFilter] = useState<'all' | 'attention'>('all');
-  useAndroidBackPress(onBack);
   const attentionRows = rows.filter(needsAttention);
   const visibleRows = filter === 'all' ? rows : attentionRows;
   const selectedRows = rows.filter(row => isSelected(row, toggledRows));
