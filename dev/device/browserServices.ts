@@ -81,10 +81,8 @@ export const browserServices: DeviceServices = {
     openAppSettings: () => recordExternalAction('settings', 'Vanward'),
     shareText: text => recordExternalAction('share', text),
   },
-  keepAwake: {
-    activate: () => updateDeviceState({ isKeptAwake: true }),
-    deactivate: () => updateDeviceState({ isKeptAwake: false }),
-  },
+  // The simulated phone's display never dims.
+  keepAwake: { activate: () => {}, deactivate: () => {} },
   DateTimePicker,
   WebContent,
   initialSafeAreaMetrics: null,

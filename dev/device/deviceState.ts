@@ -22,7 +22,6 @@ export interface DeviceState {
   areExactAlarmsAllowed: boolean;
   locationPermission: PermissionStatus;
   position: Coordinates | null;
-  isKeptAwake: boolean;
   scheduledAlerts: LeaveAlert[];
   firedAlerts: LeaveAlert[];
   /** Set to tap a fired alert. The app clears it. */
@@ -57,7 +56,6 @@ const INITIAL_STATE: DeviceState = {
   areExactAlarmsAllowed: true,
   locationPermission: 'undetermined',
   position: null,
-  isKeptAwake: false,
   scheduledAlerts: [],
   firedAlerts: [],
   tappedJobId: null,

@@ -30,7 +30,7 @@ export const useFocusedInputScrolling = () => {
     if (!contentRef.current) {
       return;
     }
-    // The callback does not run for an input of another screen or of a sheet.
+    // The callback does not run for an input outside this ScrollView.
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_x, y, _width, height) => {
