@@ -1,7 +1,9 @@
 import pytest
+from sqlalchemy import select
 
 from tests.support.owner import BASE_ADDRESS, build_address, deliver_messages
 from tests.support.stand_ins import format_instant, parse_local_time
+from vanward.businesses.models import Business
 from vanward.jobs.tasks import (
     learn_travel_factors,
     refresh_imminent_drives,
@@ -19,12 +21,64 @@ def list_push_titles(app, owner):
     return [push.subject for push in deliver_messages(app, owner.get_business()["ownerUserId"])]
 
 
+def is_business_locked(context, owner):
+    query = select(Business.id).filter_by(id=owner.business_id)
+    with context.session_factory() as session:
+        return session.scalar(query.with_for_update(key_share=True, skip_locked=True)) is None
+
+
 def test_new_base_address_updates_upcoming_drives(owner, route_planner, job):
     route_planner.set_minutes(build_address(9), job["address"], 7)
 
     owner.update_business(baseAddress=build_address(9))
 
     assert owner.get_job(job)["travelFromPrevMin"] == 7
+
+
+@pytest.mark.parametrize("status", ["in_progress", "completed"])
+def test_new_base_address_keeps_a_drive_already_made(owner, route_planner, job, status):
+    owner.update_job(job, status=status)
+    route_planner.set_minutes(build_address(9), job["address"], 7)
+
+    owner.update_business(baseAddress=build_address(9))
+
+    assert owner.get_job(job)["travelFromPrevMin"] == 20
+
+
+def test_refresh_keeps_a_drive_already_made(owner, route_planner, job):
+    owner.update_job(job, status="completed")
+    route_planner.default_minutes = 30
+
+    owner.post("/schedule/refresh")
+
+    assert owner.get_job(job)["travelFromPrevMin"] == 20
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [
+        {"baseAddress": build_address(9)},
+        {"timezone": "Asia/Dubai"},
+        {"baseAddress": build_address(9), "timezone": "Asia/Dubai"},
+    ],
+    ids=" and ".join,
+)
+def test_profile_change_routes_before_it_takes_the_business_lock(
+    monkeypatch, context, owner, route_planner, job, changes
+):
+    # In Dubai this job is on the next day, so its drive starts at the base.
+    owner.create_job("17:00", address=build_address(2))
+    find_legs, lock_states = route_planner.find_legs, []
+
+    def record_lock_state(pairs):
+        lock_states.append(is_business_locked(context, owner))
+        return find_legs(pairs)
+
+    monkeypatch.setattr(route_planner, "find_legs", record_lock_state)
+
+    owner.update_business(**changes)
+
+    assert lock_states == [False]
 
 
 def test_refresh_by_the_app_updates_the_drives_of_today(owner, route_planner, job):

@@ -68,6 +68,56 @@ def test_the_owner_can_tell_the_client(app, owner, route_planner, changes, expec
     assert list_texts(app) == [expected_text]
 
 
+def create_series(owner, **client_fields):
+    client = owner.create_client(**client_fields)
+    return owner.create_job("10:00", clientId=client["id"], repeat={"everyWeeks": 1, "jobCount": 3})
+
+
+def edit_series(owner, job, scope="this_and_later", **changes):
+    owner.update_job(job, **changes, scope=scope, notifyClient=True)
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_sentence"),
+    [
+        ({"start": format_instant("14:00")}, "Your later repeat bookings have moved too."),
+        ({"status": "canceled"}, "Your later repeat bookings are canceled too."),
+    ],
+)
+def test_one_text_says_that_later_repeats_change_too(app, owner, changes, expected_sentence):
+    edit_series(owner, create_series(owner), **changes)
+
+    [message] = deliver_messages(app, CLIENT_PHONE)
+
+    assert expected_sentence in message.body
+
+
+def test_an_email_says_that_later_repeats_change_too(app, owner):
+    edit_series(owner, create_series(owner, phoneE164=None, email=CLIENT_EMAIL), status="canceled")
+
+    [message] = deliver_messages(app, CLIENT_EMAIL)
+
+    assert "Your later repeat bookings are canceled too." in message.html
+
+
+def test_an_edit_of_one_repeat_does_not_mention_the_later_ones(app, owner):
+    edit_series(owner, create_series(owner), scope="this", status="canceled")
+
+    [message] = deliver_messages(app, CLIENT_PHONE)
+
+    assert "later" not in message.body
+
+
+def test_an_edit_of_a_series_from_a_past_job_names_the_next_one(app, owner, clock):
+    job = create_series(owner)
+    clock.set_time(parse_local_time("12:00"))
+
+    edit_series(owner, job, status="canceled")
+
+    [text] = list_texts(app)
+    assert "Jun 14" in text
+
+
 def test_the_client_is_told_only_on_request(app, owner):
     owner.update_job(owner.create_job("10:00"), start=format_instant("14:00"))
 

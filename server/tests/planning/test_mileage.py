@@ -11,7 +11,7 @@ def completed_day(owner, route_planner):
     """Two completed jobs on one day and an open one on the next. Every leg is 5 km."""
     route_planner.default_minutes = 10
     for time, number in [("09:00", 1), ("11:00", 2)]:
-        owner.update_job(owner.create_job(time, address=build_address(number)), status="completed")
+        complete_job(owner, time, MONDAY, number)
     owner.create_job("09:00", "2027-06-08")
 
 
@@ -19,9 +19,18 @@ def get_june_mileage(owner):
     return owner.get("/mileage", params={"year": 2027}).json()["items"][5]
 
 
-def export_june_rows(owner):
-    response = owner.get("/mileage.csv", params={"from": MONDAY, "to": "2027-06-30"})
+def export_june_rows(owner, first_day=MONDAY, last_day="2027-06-30"):
+    response = owner.get("/mileage.csv", params={"from": first_day, "to": last_day})
     return list(csv.DictReader(response.content.decode("utf-8-sig").splitlines()))
+
+
+def list_legs(owner, first_day, last_day):
+    return [(row["From"], row["To"]) for row in export_june_rows(owner, first_day, last_day)]
+
+
+def complete_job(owner, time, day, address_number):
+    job = owner.create_job(time, day, address=build_address(address_number))
+    owner.update_job(job, status="completed")
 
 
 def test_month_counts_completed_jobs_and_the_drive_home(owner):
@@ -55,3 +64,37 @@ def test_leg_names_the_stop_that_its_distance_was_measured_from(owner):
     first_row = export_june_rows(owner)[0]
 
     assert (first_row["From"], first_row["To"]) == ("3 Alder Road", "1 Alder Road")
+
+
+def test_each_day_ends_with_a_drive_home(owner):
+    complete_job(owner, "22:00", "2027-06-14", 3)
+    complete_job(owner, "01:00", "2027-06-15", 4)
+
+    assert list_legs(owner, "2027-06-14", "2027-06-15") == [
+        ("Base", "3 Alder Road"),
+        ("3 Alder Road", "Base"),
+        ("Base", "4 Alder Road"),
+        ("4 Alder Road", "Base"),
+    ]
+
+
+@pytest.fixture
+def overnight_jobs(owner):
+    complete_job(owner, "23:30", "2027-06-14", 3)
+    complete_job(owner, "01:00", "2027-06-15", 4)
+
+
+@pytest.mark.usefixtures("overnight_jobs")
+def test_no_drive_home_lies_between_a_job_past_midnight_and_the_next(owner):
+    assert list_legs(owner, "2027-06-14", "2027-06-15") == [
+        ("Base", "3 Alder Road"),
+        ("3 Alder Road", "4 Alder Road"),
+        ("4 Alder Road", "Base"),
+    ]
+
+
+@pytest.mark.usefixtures("overnight_jobs")
+def test_legs_of_a_day_do_not_depend_on_the_date_range(owner):
+    first_legs, second_legs = (list_legs(owner, day, day) for day in ("2027-06-14", "2027-06-15"))
+
+    assert first_legs + second_legs == list_legs(owner, "2027-06-14", "2027-06-15")

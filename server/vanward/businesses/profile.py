@@ -1,5 +1,7 @@
 """Edits of the business profile, and the progress of setup."""
 
+from zoneinfo import ZoneInfo
+
 from sqlalchemy.orm import Session
 
 from vanward.billing.limits import require_pro_plan
@@ -20,8 +22,10 @@ def update_business(
     if patch.base_address and (region := context.regions.find_region(patch.base_address.point)):
         changes["country"] = region.country
     travel = create_travel_times(context, business)
-    if patch.base_address:
-        route_upcoming_jobs(session, business, travel, patch.base_address.point, context.clock())
+    changes_drives = bool(patch.base_address or patch.timezone)
+    if changes_drives and (base_address := patch.base_address or business.base_address):
+        zone = ZoneInfo(patch.timezone or business.timezone)
+        route_upcoming_jobs(session, business, travel, base_address.point, zone, context.clock())
     lock_business(session, business.id)
 
     if patch.booking_enabled or "slug" in changes:
@@ -36,7 +40,7 @@ def update_business(
     for name, value in changes.items():
         setattr(business, name, value)
     advance_setup(business)
-    if patch.base_address or patch.timezone:
+    if changes_drives:
         store_upcoming_drives(session, business, travel, context.clock())
 
 

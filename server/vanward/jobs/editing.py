@@ -45,6 +45,14 @@ def list_rescheduled_jobs(changes_by_job: dict[Job, Changes]) -> list[Job]:
     ]
 
 
+def list_changed_jobs(changes_by_job: dict[Job, Changes], column_name: str) -> list[Job]:
+    return [
+        job
+        for job, changes in changes_by_job.items()
+        if column_name in changes and changes[column_name] != getattr(job, column_name)
+    ]
+
+
 def plan_edits(
     session: Session, business: Business, travel: TravelTimes, changes_by_job: dict[Job, Changes]
 ) -> ScheduleChange | None:
@@ -95,12 +103,13 @@ def update_job(
 
     lock_business(session, business.id)
     changes_by_job = resolve_patch(session, business, job_id, patch, now)
-    job, changes = next(iter(changes_by_job.items()))
-    is_moved = changes.get("start", job.start) != job.start
+    moved_jobs = list_changed_jobs(changes_by_job, "start")
+    jobs_with_new_status = list_changed_jobs(changes_by_job, "status")
     apply_edits(session, business, travel, changes_by_job, patch.allow_conflict)
     if patch.notify_client:
-        notify_job_edit(session, context, business, job, patch, "status" in changes, is_moved)
+        notify_job_edit(session, context, business, patch, jobs_with_new_status, moved_jobs)
 
+    job, changes = next(iter(changes_by_job.items()))
     if job.status is JobStatus.COMPLETED and changes.keys() & {"status", "address"}:
         job.return_distance_meters = round(travel.get_leg(*return_pair).distance_meters)
     if changes.get("started_at") and job.en_route_at:

@@ -55,8 +55,12 @@ class ScheduleChange:
         self.schedule = schedule.replace_stops({stop.id for stop in removed}, added)
         self.travel = travel
         self.added = list(added)
-        # Without a change, the caller is recalculating every drive.
-        unaffected_legs = set(schedule.iterate_legs(days)) if removed or added else set()
+        unaffected_legs = set(schedule.iterate_legs(days))
+        if not (removed or added):
+            # The caller is recalculating drives. Those already driven are the mileage log.
+            unaffected_legs = {
+                (origin, stop) for origin, stop in unaffected_legs if stop.is_reached
+            }
         self.legs = [leg for leg in self.schedule.iterate_legs(days) if leg not in unaffected_legs]
         travel.load_legs((origin, stop.point) for origin, stop in self.legs)
 

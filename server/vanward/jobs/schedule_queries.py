@@ -3,6 +3,7 @@
 from collections.abc import Collection, Sequence
 from datetime import date, timedelta
 from typing import Any
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import Float, bindparam, false, null, select, true
 from sqlalchemy.orm import Session
@@ -17,6 +18,7 @@ from vanward.scheduling.travel_times import Drive
 
 # Buffers and drives reach into the neighbouring days by less than this.
 NEIGHBOR_MARGIN = timedelta(hours=12)
+REACHED_STATUSES = (JobStatus.IN_PROGRESS, JobStatus.COMPLETED)
 
 # Slot queries are the hottest path, so this reads plain columns in one prebuilt statement.
 SCHEDULE_QUERY = (
@@ -29,6 +31,7 @@ SCHEDULE_QUERY = (
         Job.buffer_min,
         Job.address["lat"].astext.cast(Float),
         Job.address["lng"].astext.cast(Float),
+        Job.status,
         Job.travel_from_prev_min,
         Job.travel_distance_meters,
         Job.is_travel_estimated,
@@ -42,7 +45,7 @@ SCHEDULE_QUERY = (
     )
     .union_all(
         select(
-            true(), TimeBlock.id, TimeBlock.title, TimeBlock.start, TimeBlock.end, *[null()] * 7
+            true(), TimeBlock.id, TimeBlock.title, TimeBlock.start, TimeBlock.end, *[null()] * 8
         ).where(
             TimeBlock.business_id == bindparam("business_id"),
             TimeBlock.end > bindparam("range_start"),
@@ -71,9 +74,16 @@ def get_base_point(business: Business) -> Point:
 
 def load_schedule(session: Session, business: Business, days: Collection[date]) -> Schedule:
     """Return every stop and block that can affect a job on one of `days`."""
-    range_start, range_end = get_date_range_bounds(min(days), max(days), business.zone)
+    return read_schedule(session, business.id, days, get_base_point(business), business.zone)
+
+
+def read_schedule(
+    session: Session, business_id: str, days: Collection[date], base: Point, zone: ZoneInfo
+) -> Schedule:
+    """Like load_schedule(), for a `base` and a `zone` that the business may not have yet."""
+    range_start, range_end = get_date_range_bounds(min(days), max(days), zone)
     parameters = {
-        "business_id": business.id,
+        "business_id": business_id,
         "earliest_start": range_start - NEIGHBOR_MARGIN - MAX_JOB_DURATION,
         "range_start": range_start - NEIGHBOR_MARGIN,
         "range_end": range_end + NEIGHBOR_MARGIN,
@@ -81,13 +91,14 @@ def load_schedule(session: Session, business: Business, days: Collection[date]) 
     stops, blocks = [], []
     rows: Sequence[Sequence[Any]] = session.execute(SCHEDULE_QUERY, parameters).all()
     for row in rows:
-        is_block, row_id, name, start, end, buffer_min, lat, lng, *drive_values = row
+        is_block, row_id, name, start, end, buffer_min, lat, lng, status, *drive_values = row
         if is_block:
             blocks.append(Block(row_id, name, start, end))
         else:
             drive = None if None in drive_values else Drive(*drive_values)
-            stops.append(Stop(row_id, name, start, end, buffer_min, Point(lat, lng), drive))
-    return Schedule(stops, blocks, get_base_point(business), business.zone)
+            point, is_reached = Point(lat, lng), status in REACHED_STATUSES
+            stops.append(Stop(row_id, name, start, end, buffer_min, point, drive, is_reached))
+    return Schedule(stops, blocks, base, zone)
 
 
 def list_jobs(session: Session, business: Business, first_day: date, last_day: date) -> list[Job]:

@@ -76,7 +76,7 @@ def update_travel_factor(session: Session, context: AppContext, business: Busine
     now = context.clock()
     travel = create_travel_times(context, business)
     if calculate_travel_factor(list_drive_samples(session, business)) != business.travel_factor:
-        route_upcoming_jobs(session, business, travel, get_base_point(business), now)
+        route_upcoming_jobs(session, business, travel, get_base_point(business), business.zone, now)
 
     lock_business(session, business.id)
     business.has_new_drives = False

@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import func
 from sqlalchemy.orm import Session
@@ -14,10 +15,10 @@ from vanward.geo.travel import Point
 from vanward.i18n.formatting import Formatter
 from vanward.jobs.models import Job, JobStatus
 from vanward.jobs.schedule_change import ScheduleChange, create_travel_times
-from vanward.jobs.schedule_queries import load_schedule
+from vanward.jobs.schedule_queries import load_schedule, read_schedule
 from vanward.messaging.outbox import MessageContent
 from vanward.messaging.owner_notifications import notify_owner
-from vanward.scheduling.schedule import Schedule, list_days
+from vanward.scheduling.schedule import list_days
 from vanward.scheduling.travel_times import TravelTimes
 
 WARNING_LEAD = timedelta(minutes=60)
@@ -25,29 +26,34 @@ WARNING_THRESHOLD_MIN = 5
 LEAVE_EARLIER_KEY_PREFIX = "leave-earlier:"
 
 
-def list_upcoming_days(session: Session, business: Business, now: datetime) -> set[date]:
+def list_upcoming_days(
+    session: Session, business: Business, zone: ZoneInfo, now: datetime
+) -> set[date]:
     """Return the days from today through the business's last job."""
     last_start = session.scalar(select_owned(Job, business).with_only_columns(func.max(Job.start)))
     if last_start is None:
         return set()
-    zone = business.zone
     return set(list_days(now.astimezone(zone).date(), last_start.astimezone(zone).date()))
 
 
 def route_upcoming_jobs(
-    session: Session, business: Business, travel: TravelTimes, base: Point, now: datetime
+    session: Session,
+    business: Business,
+    travel: TravelTimes,
+    base: Point,
+    zone: ZoneInfo,
+    now: datetime,
 ) -> None:
-    """Load into `travel` the legs that the upcoming jobs would have with `base`."""
-    if days := list_upcoming_days(session, business, now):
-        schedule = load_schedule(session, business, days)
-        ScheduleChange(Schedule(schedule.stops, [], base, schedule.zone), days, travel)
+    """Load into `travel` the legs that the upcoming jobs would have with `base` and `zone`."""
+    if days := list_upcoming_days(session, business, zone, now):
+        ScheduleChange(read_schedule(session, business.id, days, base, zone), days, travel)
 
 
 def store_upcoming_drives(
     session: Session, business: Business, travel: TravelTimes, now: datetime
 ) -> None:
     """Recalculate the drives from today onwards. Requires the business lock."""
-    if days := list_upcoming_days(session, business, now):
+    if days := list_upcoming_days(session, business, business.zone, now):
         change = ScheduleChange(load_schedule(session, business, days), days, travel)
         change.store_drives(session, business)
 

@@ -55,14 +55,16 @@ def notify_client(
     event: JobEvent,
     deduplication_key: str | None = None,
     arrival: datetime | None = None,
+    includes_later_jobs: bool = False,
 ) -> None:
     """Queue the message for `event`, unless the client cannot be reached."""
     contact = get_job_contact(session, business, job)
     formatter = Formatter(contact.language, business)
     params = {"arrival": formatter.format_time(arrival)} if arrival else {}
+    public_url = context.settings.public_url
     for recipient in list_job_recipients(session, context, contact, event):
         content = build_job_message(
-            event, job, recipient.channel, formatter, context.settings.public_url, **params
+            event, job, recipient.channel, formatter, public_url, includes_later_jobs, **params
         )
         key = deduplication_key or f"{event}:{job.id}:{business.revision}:{recipient.channel}"
         enqueue_message(session, business.id, key, recipient, content, context.clock())
@@ -72,21 +74,28 @@ def notify_job_edit(
     session: Session,
     context: AppContext,
     business: Business,
-    job: Job,
     patch: JobPatch,
-    is_status_changed: bool,
-    is_moved: bool,
+    jobs_with_new_status: list[Job],
+    moved_jobs: list[Job],
 ) -> None:
-    """Report what `patch` did to `job`. An outdated edit that was made offline is not reported."""
+    """Report in one message what `patch` did to a job, or to the jobs of a series in order.
+
+    An outdated edit that was made offline is not reported.
+    """
     now = context.clock()
-    if is_status_changed and job.status is JobStatus.EN_ROUTE:
+    if patch.status is JobStatus.EN_ROUTE and jobs_with_new_status:
+        job = jobs_with_new_status[0]
         travel_time = (job.travel_from_prev_min or 0) * MINUTE
         arrival = patch.arrives_at or (job.en_route_at or now) + travel_time
         if arrival >= now - ARRIVAL_GRACE_PERIOD:
             notify_client(session, context, business, job, JobEvent.ON_MY_WAY, arrival=arrival)
-    elif job.end <= now:
         return
-    elif is_status_changed and job.status is JobStatus.CANCELED:
-        notify_client(session, context, business, job, JobEvent.CANCELED)
-    elif is_moved and job.status is not JobStatus.CANCELED:
-        notify_client(session, context, business, job, JobEvent.MOVED)
+
+    if patch.status is JobStatus.CANCELED:
+        event, jobs = JobEvent.CANCELED, jobs_with_new_status
+    else:
+        event = JobEvent.MOVED
+        jobs = [job for job in moved_jobs if job.status is not JobStatus.CANCELED]
+    if upcoming_jobs := [job for job in jobs if job.end > now]:
+        job, *later_jobs = upcoming_jobs
+        notify_client(session, context, business, job, event, includes_later_jobs=bool(later_jobs))

@@ -29,6 +29,7 @@ def build_job_message(
     channel: Channel,
     formatter: Formatter,
     public_url: str,
+    includes_later_jobs: bool,
     **params: str,
 ) -> MessageContent:
     """An SMS contains no visitor input, so the booking form cannot be used to send spam."""
@@ -42,7 +43,10 @@ def build_job_message(
     summary = formatter.translate(f"notification.{event}Body", **params)
     has_link = event not in (JobEvent.CANCELED, JobEvent.ON_MY_WAY)
     manage_url = build_manage_url(public_url, job) if has_link else None
-    sentences = [summary]
+    later_jobs_note = (
+        formatter.translate(f"notification.{event}LaterJobs") if includes_later_jobs else None
+    )
+    sentences = [summary, later_jobs_note] if later_jobs_note else [summary]
     if manage_url:
         sentences.append(formatter.translate("notification.link", url=manage_url))
 
@@ -55,8 +59,8 @@ def build_job_message(
         formatter,
         public_url,
         title=formatter.translate(f"notification.{event}Title"),
-        # Only the arrival time is missing from the title and the table.
-        summary=summary if event is JobEvent.ON_MY_WAY else None,
+        # The title and the table lack only the arrival time and the later jobs.
+        summary=summary if event is JobEvent.ON_MY_WAY else later_jobs_note,
         job=job,
         service=job.service_description,
         manage_url=manage_url,

@@ -1,8 +1,9 @@
 """The mileage log: the planned drive to each completed job, and each day's drive to the base."""
 
-from datetime import date
-from itertools import groupby
+from collections.abc import Iterator
+from datetime import date, datetime, timedelta
 from typing import NamedTuple
+from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
 
@@ -11,9 +12,13 @@ from vanward.businesses.tenancy import select_owned
 from vanward.clock import get_date_range_bounds
 from vanward.exports.csv_format import Cell, CsvResponse, create_csv_response
 from vanward.i18n.translation import translate
-from vanward.jobs.models import Job, JobStatus
+from vanward.jobs.models import MAX_JOB_DURATION, Job, JobStatus
 from vanward.planning.schemas import MileageMonth, MileageResponse
+from vanward.scheduling.rules import MINUTE
+from vanward.scheduling.schedule import is_direct_drive
 
+# A job that starts this far outside a date range can still be next to one inside it.
+RANGE_MARGIN = MAX_JOB_DURATION + timedelta(days=1)
 METERS_PER_MILE = 1609.344
 CSV_COLUMNS = ("Date", "From", "To", "Purpose", "Kilometers", "Miles", "Estimated")
 
@@ -28,15 +33,35 @@ class Trip(NamedTuple):
     is_estimated: bool
 
 
-def list_trips(session: Session, business: Business, first_day: date, last_day: date) -> list[Trip]:
+class LoggedJob(NamedTuple):
+    start: datetime
+    end: datetime
+    buffer_min: int
+    status: JobStatus
+    address_text: str
+    purpose: str
+    travel_distance_meters: int | None
+    return_distance_meters: int | None
+    is_estimated: bool
+
+    @property
+    def free_at(self) -> datetime:
+        return self.end + self.buffer_min * MINUTE
+
+
+def list_logged_jobs(
+    session: Session, business: Business, first_day: date, last_day: date
+) -> list[LoggedJob]:
     range_start, range_end = get_date_range_bounds(first_day, last_day, business.zone)
     rows = session.execute(
         select_owned(Job, business)
         .with_only_columns(
             Job.start,
+            Job.end,
+            Job.buffer_min,
             Job.status,
-            Job.address["text"].astext.label("address_text"),
-            (Job.service_name + ", " + Job.client_name).label("purpose"),
+            Job.address["text"].astext,
+            Job.service_name + ", " + Job.client_name,
             Job.travel_distance_meters,
             Job.return_distance_meters,
             Job.is_travel_estimated,
@@ -44,19 +69,35 @@ def list_trips(session: Session, business: Business, first_day: date, last_day: 
         .where(Job.status != JobStatus.CANCELED, Job.start >= range_start, Job.start < range_end)
         .order_by(Job.start, Job.id)
     )
-    zone = business.zone
-    trips = []
-    for day, day_rows in groupby(rows, key=lambda row: row.start.astimezone(zone).date()):
-        origin, return_trip = None, None
-        for _, status, address, purpose, distance, return_distance, is_estimated in day_rows:
-            if status is JobStatus.COMPLETED:
-                trips.append(Trip(day, origin, address, purpose, distance or 0, is_estimated))
-                return_trip = Trip(day, address, None, None, return_distance or 0, is_estimated)
-            # A stored drive starts at the previous stop, whether or not that job was completed.
-            origin = address
-        if return_trip:
-            trips.append(return_trip)
-    return trips
+    return list(map(LoggedJob._make, rows))
+
+
+def generate_trips(jobs: list[LoggedJob], zone: ZoneInfo) -> Iterator[Trip]:
+    """Yield the drives between `jobs`, from the origins that scheduling measured them from."""
+    previous: LoggedJob | None = None
+    return_trip: Trip | None = None
+    for job in jobs:
+        if previous and not is_direct_drive(previous.free_at, job.start, zone):
+            if return_trip:
+                yield return_trip
+            previous, return_trip = None, None
+        if job.status is JobStatus.COMPLETED:
+            day, address = job.start.astimezone(zone).date(), job.address_text
+            origin = previous.address_text if previous else None
+            distance, return_distance = job.travel_distance_meters, job.return_distance_meters
+            yield Trip(day, origin, address, job.purpose, distance or 0, job.is_estimated)
+            return_trip = Trip(day, address, None, None, return_distance or 0, job.is_estimated)
+        # A stored drive starts at the stop that ends last, whether or not it was completed.
+        if previous is None or job.free_at >= previous.free_at:
+            previous = job
+    if return_trip:
+        yield return_trip
+
+
+def list_trips(session: Session, business: Business, first_day: date, last_day: date) -> list[Trip]:
+    jobs = list_logged_jobs(session, business, first_day - RANGE_MARGIN, last_day + RANGE_MARGIN)
+    trips = generate_trips(jobs, business.zone)
+    return [trip for trip in trips if first_day <= trip.day <= last_day]
 
 
 def summarize_year(session: Session, business: Business, year: int) -> MileageResponse:

@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 from vanward.geo.travel import Point
 from vanward.scheduling.rules import MINUTE, calculate_late_by_min
-from vanward.scheduling.schedule import Block, Schedule, Stop
+from vanward.scheduling.schedule import Block, Schedule, Stop, is_direct_drive
 from vanward.scheduling.travel_times import TravelTimes
 
 
@@ -53,7 +53,7 @@ def find_conflict(
             return Conflict(kind, previous, late_by_min, previous.buffer_min, travel_min)
 
     if following:
-        if schedule.is_same_day(candidate.free_at, following.start):
+        if is_direct_drive(candidate.free_at, following.start, schedule.zone):
             onward_min = travel.get_minutes(candidate.point, following.point, following.start)
         else:
             onward_min = following.get_travel_min(schedule.base, travel)

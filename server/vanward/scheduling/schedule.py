@@ -23,6 +23,8 @@ class Stop(NamedTuple):
     point: Point
     # The drive that is stored with the job.
     drive: Drive | None = None
+    # True once the job is started or completed.
+    is_reached: bool = False
 
     @property
     def free_at(self) -> datetime:
@@ -60,6 +62,11 @@ def get_occupied_days(stops: Iterable[Stop], zone: ZoneInfo) -> set[date]:
     }
 
 
+def is_direct_drive(free_at: datetime, next_start: datetime, zone: ZoneInfo) -> bool:
+    """Return whether the drive to the next job starts at the previous one, not at the base."""
+    return free_at.astimezone(zone).date() >= next_start.astimezone(zone).date()
+
+
 class Schedule:
     def __init__(
         self, stops: Iterable[Stop], blocks: Iterable[Block], base: Point, zone: ZoneInfo
@@ -92,12 +99,8 @@ class Schedule:
         previous, following = self.find_neighbors(start)
         return not ((previous and previous.end > start) or (following and following.start < end))
 
-    def is_same_day(self, free_at: datetime, next_start: datetime) -> bool:
-        """Return whether the next job is reached directly rather than from the base."""
-        return self.get_day(free_at) >= self.get_day(next_start)
-
     def get_origin(self, previous: Stop | None, start: datetime) -> Point:
-        if previous and self.is_same_day(previous.free_at, start):
+        if previous and is_direct_drive(previous.free_at, start, self.zone):
             return previous.point
         return self.base
 

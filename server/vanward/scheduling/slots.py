@@ -10,7 +10,7 @@ from vanward.geo.travel import Point, PointPair
 from vanward.scheduling.availability import Availability
 from vanward.scheduling.conflicts import Candidate, find_conflict
 from vanward.scheduling.rules import MINUTE
-from vanward.scheduling.schedule import Schedule, list_days
+from vanward.scheduling.schedule import Schedule, is_direct_drive, list_days
 from vanward.scheduling.travel_times import TravelTimes
 from vanward.scheduling.working_hours import list_windows
 
@@ -122,7 +122,7 @@ def find_adjacent_points(schedule: Schedule, candidate: Candidate) -> PointPair:
     """Return where the owner comes from and goes next. Both default to the base."""
     previous, following = schedule.find_neighbors(candidate.start)
     origin = schedule.get_origin(previous, candidate.start)
-    if following and schedule.is_same_day(candidate.free_at, following.start):
+    if following and is_direct_drive(candidate.free_at, following.start, schedule.zone):
         return origin, following.point
     return origin, schedule.base
 
