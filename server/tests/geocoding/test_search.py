@@ -4,6 +4,7 @@ from hypothesis import strategies as st
 
 from tests.support.address_extracts import build_index, build_street, search, search_texts
 from tests.support.extracts import get_point
+from vanward.schemas import MAX_SHORT_TEXT_LENGTH
 
 
 @pytest.mark.parametrize(
@@ -92,6 +93,12 @@ def test_a_unit_is_not_read_as_the_house_number(town, query):
     first = search(town, query)[0]
 
     assert (first.text, first.unit) == ("40 Alder Road", "3B")
+
+
+def test_a_unit_that_exceeds_the_field_is_truncated(town):
+    first = search(town, "40 Alder Rd " + "#1" * 140)[0]
+
+    assert len(first.unit) <= MAX_SHORT_TEXT_LENGTH
 
 
 def test_a_canadian_unit_precedes_a_hyphen(tmp_path):

@@ -7,6 +7,7 @@ from dataclasses import dataclass, replace
 from vanward.geo.geocoding.house_numbers import WrittenNumber, parse_number
 from vanward.geo.geocoding.normalization import ORDINAL, WORD, fold_text, normalize_word
 from vanward.geo.geocoding.vocabulary import DIRECTIONS, STREET_TYPES
+from vanward.schemas import MAX_SHORT_TEXT_LENGTH
 
 MAX_TOKEN_COUNT = 24
 COMMA = ","
@@ -67,7 +68,7 @@ def extract_unit(text: str) -> tuple[str, str | None]:
             value = match[match.lastindex or 0]
             parts.append(value if " " in value else value.upper())
         text = pattern.sub(" , ", text)
-    return text, ", ".join(parts) or None
+    return text, ", ".join(parts)[:MAX_SHORT_TEXT_LENGTH] or None
 
 
 def strip_commas(tokens: list[str]) -> list[str]:
