@@ -1,11 +1,14 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import ExitStack
 
 import httpx2
 import pytest
-from sqlalchemy import event, select
+from sqlalchemy import event, func, select
 from sqlalchemy.exc import OperationalError
 
+from dev.databases import connect_to_cluster
+from tests.support.sockets import WAIT_TIMEOUT_SECONDS
 from vanward.businesses.locking import lock_business
 from vanward.businesses.models import BookingSlug, Business
 from vanward.clients.models import Client
@@ -30,6 +33,24 @@ def test_connection_returns_to_the_pool_without_autocommit(context):
         assert driver_connection.autocommit
 
     assert not driver_connection.autocommit
+
+
+def test_request_succeeds_after_the_database_closes_the_pooled_connections(context, owner):
+    with ExitStack() as stack:
+        connection_count = context.engine.pool.checkedin()
+        connections = [
+            stack.enter_context(context.engine.connect()) for _ in range(connection_count)
+        ]
+        backend_ids = [item.scalar(select(func.pg_backend_pid())) for item in connections]
+    with connect_to_cluster(context.settings.database_url) as connection:
+        # With a timeout, the function waits until the backend has exited.
+        results = connection.execute(
+            "SELECT pg_terminate_backend(pid, %s) FROM unnest(%s::int[]) AS pid",
+            [WAIT_TIMEOUT_SECONDS * 1000, backend_ids],
+        )
+        assert set(results) == {(True,)}
+
+    assert owner.get("/clients").status_code == 200
 
 
 def test_business_lock_does_not_wait_for_a_foreign_key_check(context, owner):
