@@ -7,6 +7,9 @@ from datetime import datetime
 from typing import NamedTuple, Protocol
 
 EARTH_RADIUS_METERS = 6_371_000
+METERS_PER_DEGREE = EARTH_RADIUS_METERS * math.pi / 180
+# About 0.1 m.
+COORDINATE_DECIMALS = 6
 FALLBACK_SPEED_METERS_PER_SECOND = 40_000 / 3600
 
 
@@ -49,6 +52,10 @@ class RoutePlanner(Protocol):
 
     def prepare(self) -> None:
         """Do any slow loading now, instead of during a request."""
+
+
+def round_point(lat: float, lng: float) -> Point:
+    return Point(round(lat, COORDINATE_DECIMALS), round(lng, COORDINATE_DECIMALS))
 
 
 def calculate_distance_meters(origin: Point, destination: Point) -> float:

@@ -12,12 +12,9 @@ from sqlalchemy import delete
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from vanward.geo.geocoding.storage import import_addresses
-from vanward.geo.tiles.importing import import_tiles
 from vanward.regions.errors import RegionImportError
 from vanward.regions.extracts import read_extract_bounds
 from vanward.regions.models import Region
-from vanward.routing.storage import import_road_graph
 
 
 class ImportStep(NamedTuple):
@@ -26,17 +23,23 @@ class ImportStep(NamedTuple):
     run: Callable[[Session, Region, Path], object]
 
 
-IMPORT_STEPS: list[ImportStep] = [
-    ImportStep("Building the road graph", import_road_graph),
-    ImportStep("Drawing map tiles", import_tiles),
-    ImportStep("Indexing addresses", import_addresses),
-]
-
-
 class RegionOptions(NamedTuple):
     name: str
     country: str
     timezone: str
+
+
+def list_import_steps() -> list[ImportStep]:
+    # These modules load SciPy, which would delay every command and every start of the dev server.
+    from vanward.geo.geocoding.importing import import_addresses
+    from vanward.geo.tiles.importing import import_tiles
+    from vanward.routing.importing import import_road_graph
+
+    return [
+        ImportStep("Building the road graph", import_road_graph),
+        ImportStep("Drawing map tiles", import_tiles),
+        ImportStep("Indexing addresses", import_addresses),
+    ]
 
 
 def import_region(
@@ -50,8 +53,9 @@ def import_region(
     started_at = time.monotonic()
     report_progress(f"Checking {extract_path.name}")
     region = create_region(session, extract_path, options)
-    for step_number, step in enumerate(IMPORT_STEPS, start=1):
-        report_progress(f"[{step_number}/{len(IMPORT_STEPS)}] {step.label}")
+    steps = list_import_steps()
+    for step_number, step in enumerate(steps, start=1):
+        report_progress(f"[{step_number}/{len(steps)}] {step.label}")
         step.run(session, region, extract_path)
     session.flush()
     report_progress(f"Built {region.name} in {time.monotonic() - started_at:.0f} s")

@@ -6,9 +6,9 @@ from typing import Any
 import numpy as np
 from numpy.typing import NDArray
 
+from vanward.geo.travel import METERS_PER_DEGREE
 from vanward.routing.graph import BoolArray, FloatArray, IntArray
 from vanward.routing.osm_roads import OsmRoads
-from vanward.routing.snapping import METERS_PER_DEGREE
 
 # Divides the globe into squares of about 40 m.
 Z_ORDER_BITS = 20

@@ -4,14 +4,12 @@ from fastapi import Query
 
 from vanward.auth.dependencies import CurrentBusiness
 from vanward.geo.schemas import Latitude, Longitude
-from vanward.geo.travel import Point
+from vanward.geo.travel import COORDINATE_DECIMALS, Point
 from vanward.routing.schemas import RouteResponse
+from vanward.scheduling.travel_times import apply_travel_factor
 from vanward.schemas import Instant
 from vanward.web.dependencies import Context
 from vanward.web.routing import create_router
-
-# About 0.1 m.
-COORDINATE_DECIMALS = 6
 
 router = create_router("routes")
 
@@ -28,10 +26,9 @@ def get_route(
 ) -> RouteResponse:
     """Return the drive between two points. `departAt` defaults to now."""
     leg, line = context.route_planner.find_route(Point(from_lat, from_lng), Point(to_lat, to_lng))
-    duration_seconds = leg.get_duration_seconds(depart_at or context.clock())
-    travel_factor = 1 if leg.is_estimated else business.travel_factor
+    routed_seconds = leg.get_duration_seconds(depart_at or context.clock())
     return RouteResponse(
-        duration_seconds=round(duration_seconds * travel_factor, 1),
+        duration_seconds=round(apply_travel_factor(leg, routed_seconds, business.travel_factor), 1),
         free_flow_seconds=round(leg.free_flow_seconds, 1),
         distance_meters=round(leg.distance_meters, 1),
         is_estimated=leg.is_estimated,

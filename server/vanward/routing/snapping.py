@@ -6,10 +6,9 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from vanward.geo.travel import EARTH_RADIUS_METERS, Point
+from vanward.geo.travel import METERS_PER_DEGREE, Point
 from vanward.routing.graph import FloatArray, IntArray, RoadGraph
 
-METERS_PER_DEGREE = EARTH_RADIUS_METERS * math.pi / 180
 CELLS_PER_DEGREE = 500
 CELLS_PER_ROW = 360 * CELLS_PER_DEGREE
 SAMPLE_SPACING_METERS = 200

@@ -1,29 +1,21 @@
 """Keeps road graphs in PostgreSQL."""
 
 from functools import partial
-from pathlib import Path
 from tempfile import TemporaryFile
 
 import numpy as np
 from sqlalchemy import insert, select
 from sqlalchemy.orm import Session
 
-from vanward.regions.errors import RegionImportError
 from vanward.regions.models import Region
-from vanward.routing.building import build_road_graph
 from vanward.routing.graph import RoadGraph
 from vanward.routing.models import RoadGraphChunk
-from vanward.routing.osm_roads import read_roads
 
 # Decoding a chunk holds the GIL, so chunks are small enough not to delay other requests.
 CHUNK_SIZE_BYTES = 1024 * 1024
 
 
-def import_road_graph(session: Session, region: Region, extract_path: Path) -> None:
-    roads = read_roads(extract_path)
-    if not any(profile.is_snappable for profile in roads.profiles):
-        raise RegionImportError(f"{extract_path} contains no road that a car can use.")
-    graph = build_road_graph(roads, region.country)
+def save_road_graph(session: Session, region: Region, graph: RoadGraph) -> None:
     with TemporaryFile() as archive:
         np.savez_compressed(archive, **vars(graph))
         archive.seek(0)

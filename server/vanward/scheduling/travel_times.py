@@ -17,6 +17,11 @@ class Drive(NamedTuple):
     routed_seconds: int
 
 
+def apply_travel_factor(leg: Leg, seconds: float, travel_factor: float) -> float:
+    """`travel_factor` is learned against the router, so it does not apply to an estimate."""
+    return seconds if leg.is_estimated else seconds * travel_factor
+
+
 class TravelTimes:
     """The drive times of one business, for the duration of one request."""
 
@@ -41,9 +46,8 @@ class TravelTimes:
         leg = self.get_leg(origin, destination)
         depart_at = arrive_by - timedelta(seconds=leg.get_duration_seconds(arrive_by))
         seconds = leg.get_duration_seconds(depart_at)
-        factor = 1 if leg.is_estimated else self.travel_factor
         return Drive(
-            round_up_to_minutes(seconds * factor),
+            round_up_to_minutes(apply_travel_factor(leg, seconds, self.travel_factor)),
             round(leg.distance_meters),
             leg.is_estimated,
             round(seconds),

@@ -13,14 +13,13 @@ from vanward.geo.geocoding.extraction import MappedAddress, NamedFeatures
 from vanward.geo.geocoding.house_numbers import HouseNumber, uses_hyphenated_numbers
 from vanward.geo.geocoding.streets import (
     HOUSE_DTYPE,
-    METERS_PER_DEGREE,
     POINT_DTYPE,
     PointArray,
     Street,
     measure_distances,
     read_point,
 )
-from vanward.geo.travel import Point, calculate_distance_meters
+from vanward.geo.travel import METERS_PER_DEGREE, Point, calculate_distance_meters
 
 CELL_METERS = 200
 # Parts of a street with a wider gap between them are separate streets.

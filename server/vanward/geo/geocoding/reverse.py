@@ -7,15 +7,9 @@ import numpy as np
 from vanward.geo.geocoding.house_numbers import format_address, format_number
 from vanward.geo.geocoding.index import AddressIndex
 from vanward.geo.geocoding.schemas import AddressSuggestion, build_suggestion
-from vanward.geo.geocoding.streets import (
-    Street,
-    measure_distances,
-    read_number,
-    read_point,
-    round_point,
-)
+from vanward.geo.geocoding.streets import Street, measure_distances, read_number, read_point
 from vanward.geo.schemas import AddressPrecision
-from vanward.geo.travel import Point, calculate_distance_meters
+from vanward.geo.travel import Point, calculate_distance_meters, round_point
 
 # A phone's position can be off by a few houses, so the user chooses among the nearest.
 MAX_HOUSE_COUNT = 5

@@ -1,9 +1,6 @@
 """Writes a region's address data to PostgreSQL, and reads it back as an index."""
 
-import gc
-from collections.abc import Iterable, Iterator
-from contextlib import contextmanager
-from pathlib import Path
+from collections.abc import Iterable
 from typing import cast
 
 import numpy as np
@@ -11,8 +8,6 @@ import psycopg
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from vanward.geo.geocoding.extraction import AddressExtractor
-from vanward.geo.geocoding.grouping import build_all_streets
 from vanward.geo.geocoding.index import AddressIndex
 from vanward.geo.geocoding.localities import Locality
 from vanward.geo.geocoding.models import LocalityRow, StreetRow
@@ -26,34 +21,6 @@ COPY_STREETS = """
     FROM STDIN
 """
 LOAD_BATCH_SIZE = 1000
-
-
-@contextmanager
-def pause_garbage_collection() -> Iterator[None]:
-    """The import holds millions of acyclic tuples, which the collector would scan repeatedly."""
-    gc.disable()
-    try:
-        yield
-    finally:
-        gc.enable()
-
-
-@pause_garbage_collection()
-def import_addresses(session: Session, region: Region, extract_path: Path) -> None:
-    extractor = AddressExtractor(extract_path)
-    extractor.read_extract()
-    save_streets(session, region, build_all_streets(extractor.features_by_name))
-    session.add_all(
-        LocalityRow(
-            region_id=region.id,
-            position=position,
-            name=name,
-            lat=point.lat,
-            lng=point.lng,
-            radius_meters=radius_meters,
-        )
-        for position, (name, point, radius_meters) in enumerate(extractor.localities)
-    )
 
 
 def save_streets(session: Session, region: Region, streets: Iterable[Street]) -> None:
@@ -73,6 +40,20 @@ def save_streets(session: Session, region: Region, streets: Iterable[Street]) ->
                     street.outline.tobytes(),
                 )
             )
+
+
+def save_localities(session: Session, region: Region, localities: Iterable[Locality]) -> None:
+    session.add_all(
+        LocalityRow(
+            region_id=region.id,
+            position=position,
+            name=name,
+            lat=point.lat,
+            lng=point.lng,
+            radius_meters=radius_meters,
+        )
+        for position, (name, point, radius_meters) in enumerate(localities)
+    )
 
 
 def load_address_index(session: Session, region: Region) -> AddressIndex:

@@ -9,10 +9,8 @@ from numpy.typing import NDArray
 
 from vanward.geo.geocoding.house_numbers import MAX_SUFFIX_BYTES, HouseNumber
 from vanward.geo.schemas import AddressPrecision
-from vanward.geo.travel import EARTH_RADIUS_METERS, Point, calculate_distance_meters
+from vanward.geo.travel import METERS_PER_DEGREE, Point, calculate_distance_meters, round_point
 
-METERS_PER_DEGREE = EARTH_RADIUS_METERS * np.pi / 180
-COORDINATE_DECIMALS = 6
 # Neighbouring numbers that are further apart say little about the numbers between them.
 MAX_INTERPOLATION_METERS = 1500
 
@@ -62,10 +60,6 @@ def collect_centers(streets: Iterable[Street]) -> PointArray:
 def read_point(record: np.void) -> Point:
     lat, lng, *_ = record.item()
     return round_point(lat, lng)
-
-
-def round_point(lat: float, lng: float) -> Point:
-    return Point(round(lat, COORDINATE_DECIMALS), round(lng, COORDINATE_DECIMALS))
 
 
 def read_number(house: np.void) -> HouseNumber:
