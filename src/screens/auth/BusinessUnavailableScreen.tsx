@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState, Screen } from '../../components';
 import { useRefresh } from '../../hooks/useRefresh';
+import { useSession } from '../../hooks/useSession';
 import { useAppSelector } from '../../store/hooks';
 import { LaunchScreen } from './LaunchScreen';
 
@@ -10,6 +11,7 @@ import { LaunchScreen } from './LaunchScreen';
 export const BusinessUnavailableScreen = () => {
   const { t } = useTranslation();
   const { isRefreshing, refresh } = useRefresh();
+  const { signOut } = useSession();
   const hasSyncFailed = useAppSelector(
     ({ connection }) => !connection.isConnected || connection.failureCount > 0,
   );
@@ -28,6 +30,10 @@ export const BusinessUnavailableScreen = () => {
           icon: 'refresh',
           isLoading: isRefreshing,
           onPress: refresh,
+        }}
+        secondaryAction={{
+          label: t('settings.signOut.action'),
+          onPress: signOut,
         }}
       />
     </Screen>

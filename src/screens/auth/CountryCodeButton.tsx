@@ -3,7 +3,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, ChoiceSheet, Icon, Touchable } from '../../components';
+import {
+  AppText,
+  ChoiceSheet,
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  Touchable,
+} from '../../components';
 import { useAppLanguage } from '../../hooks/usePreferences';
 import { listCountryChoices } from '../../i18n/regionalChoices';
 import { sizes } from '../../theme';
@@ -30,7 +36,12 @@ export const CountryCodeButton = ({
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <AppText variant="bodyStrong">{callingCode}</AppText>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {callingCode}
+        </AppText>
         <Icon name="chevron-down" color="textSecondary" />
       </Touchable>
       <ChoiceSheet

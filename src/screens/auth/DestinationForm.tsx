@@ -7,6 +7,7 @@ import {
   AppText,
   Banner,
   Button,
+  MAX_COMPACT_FONT_SCALE,
   SegmentedControl,
   TextField,
 } from '../../components';
@@ -67,6 +68,7 @@ export const DestinationForm = ({ input, onSent }: DestinationFormProps) => {
     label: t(`signIn.${method}.label`),
     value: input[method],
     error,
+    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
     returnKeyType: 'done',
     onSubmitEditing: sendCode,
   } as const;

@@ -8,6 +8,7 @@ import {
   BrandMark,
   Card,
   IconCircle,
+  MAX_COMPACT_FONT_SCALE,
   Screen,
 } from '../../components';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -43,7 +44,11 @@ export const SignInScreen = () => {
           <AppText role="heading" variant="title" style={styles.name}>
             Vanward
           </AppText>
-          <AppText color="textSecondary" align="center">
+          <AppText
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t('signIn.tagline')}
           </AppText>
         </View>

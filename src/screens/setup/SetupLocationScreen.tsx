@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AddressField, Button, ErrorBanner } from '../../components';
 import { RouteMap } from '../../components/map/RouteMap';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { RootScreenProps } from '../../navigation/routes';
 import { radii } from '../../theme';
 import { RegionalFields } from '../business/RegionalFields';
@@ -14,6 +15,7 @@ export const SetupLocationScreen = ({
   navigation,
 }: RootScreenProps<'SetupLocation'>) => {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { form, saveForm, isSaving, errorMessage } = useBusinessForm({
     draftKey: 'setup:location',
     toPatch: toLocationPatch,
@@ -24,6 +26,8 @@ export const SetupLocationScreen = ({
   return (
     <SetupStep
       step="location"
+      // The suggestions must fit above the keyboard of a small phone.
+      isIntroHidden={isKeyboardVisible}
       onBack={() => navigation.popTo('SetupProfile')}
       footer={
         <>
@@ -37,7 +41,7 @@ export const SetupLocationScreen = ({
       }
     >
       <AddressField
-        isLabelHidden
+        isLabelHidden={!isKeyboardVisible}
         isUnitHidden
         control={form.control}
         name="baseAddress"

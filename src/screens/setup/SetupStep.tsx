@@ -9,12 +9,14 @@ const STEPS = ['profile', 'location', 'logo'] as const;
 
 interface SetupStepProps {
   step: (typeof STEPS)[number];
+  isIntroHidden?: boolean;
   onBack: () => void;
   footer: ReactNode;
 }
 
 export const SetupStep = ({
   step,
+  isIntroHidden = false,
   onBack,
   footer,
   children,
@@ -44,12 +46,14 @@ export const SetupStep = ({
           />
         ))}
       </View>
-      <View style={styles.intro}>
-        <AppText role="heading" variant="title">
-          {t(`setup.${step}.title`)}
-        </AppText>
-        <AppText color="textSecondary">{t(`setup.${step}.message`)}</AppText>
-      </View>
+      {!isIntroHidden && (
+        <View style={styles.intro}>
+          <AppText role="heading" variant="title">
+            {t(`setup.${step}.title`)}
+          </AppText>
+          <AppText color="textSecondary">{t(`setup.${step}.message`)}</AppText>
+        </View>
+      )}
       {children}
     </Screen>
   );
