@@ -12,6 +12,8 @@ from tests.support.sockets import WAIT_TIMEOUT_SECONDS, wait_until
 
 pytestmark = pytest.mark.faults
 
+MAX_KILL_COUNT = 5
+
 
 def assert_each_acknowledged_write_exists_once(writer):
     rows = writer.send_until_answered("GET", "/sync")
@@ -35,14 +37,17 @@ def find_busiest_worker(server):
 
 
 def test_killed_worker_loses_no_write_and_is_replaced(server, writer):
-    started_worker_count = len(server.list_worker_ids())
-
-    with writer.write_continuously():
-        find_busiest_worker(server).kill()
+    # A kill can fall between two requests, and then proves nothing.
+    for _ in range(MAX_KILL_COUNT):
+        started_worker_count = len(server.list_worker_ids())
+        with writer.write_continuously():
+            find_busiest_worker(server).kill()
+        server.wait_for_workers(started_worker_count + 1)
+        if writer.failed_attempt_count:
+            break
 
     assert writer.failed_attempt_count > 0
     assert_each_acknowledged_write_exists_once(writer)
-    server.wait_for_workers(started_worker_count + 1)
 
 
 def test_database_crash_loses_no_write(cluster, writer):

@@ -25,6 +25,8 @@ GATEWAY_NAMES = {Channel.SMS: "sms", Channel.EMAIL: "mail", Channel.PUSH: "push"
 @pytest.fixture
 def stall_gateway(context, monkeypatch):
     """A context manager in which calls of a gateway's method block. It yields those calls."""
+    # A request that is queued behind the stall must outlast it on any machine.
+    monkeypatch.setattr("vanward.web.routing.QUEUE_TIMEOUT_SECONDS", 2 * WAIT_TIMEOUT_SECONDS)
 
     @contextmanager
     def stall_method(gateway_name, method_name):

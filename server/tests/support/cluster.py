@@ -30,7 +30,9 @@ class Cluster:
         subprocess.run([program, *arguments], cwd=self.directory, user=CLUSTER_USER, check=True)
 
     def start(self):
-        options = f"-p {self.port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=''"
+        # Without fsync, recovery does not wait for the disk. Only a power failure would lose data.
+        settings = ["listen_addresses=127.0.0.1", "unix_socket_directories=''", "fsync=off"]
+        options = " -c ".join([f"-p {self.port}", *settings])
         self.run_program("pg_ctl", "start", "-D", "data", "-l", "log", "-o", options)
 
     def stop_immediately(self):
