@@ -1,12 +1,24 @@
+import gc
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 from sqlalchemy.orm import Session
 
-from vanward.garbage_collection import pause_garbage_collection
 from vanward.geo.geocoding.extraction import AddressExtractor
 from vanward.geo.geocoding.grouping import build_all_streets
 from vanward.geo.geocoding.storage import save_localities, save_streets
 from vanward.regions.models import Region
+
+
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """The import holds millions of acyclic tuples, which the collector would scan repeatedly."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
 
 
 @pause_garbage_collection()
