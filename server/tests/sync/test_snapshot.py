@@ -1,6 +1,9 @@
 from sqlalchemy import event
 
+from tests.support.booking import Visitor
 from tests.support.owner import create_owner
+from vanward.clients.models import Client
+from vanward.jobs.models import Job
 
 
 def sync_after(owner, previous):
@@ -46,6 +49,27 @@ def test_full_sync_omits_old_jobs_unless_money_is_owed(owner):
     owed_job = owner.update_job(owner.create_job("10:00", "2027-01-05"), status="completed")
 
     assert owner.get("/sync").json()["jobs"] == [owed_job]
+
+
+def test_synced_job_equals_the_job_read_by_id(app, owner):
+    owner.update_business(taxRatePercent=8.875, taxMode="added")
+    visitor = Visitor(app, owner, addOns=[{"name": "SUV", "priceCents": 3000, "durationMin": 20}])
+    booking = visitor.book(addOnIds=[visitor.service["addOns"][0]["id"]])
+
+    assert owner.get("/sync").json()["jobs"] == [owner.get_job(booking)]
+
+
+def test_sync_builds_no_orm_object_for_a_job(context, owner):
+    owner.create_job()
+    loaded_types = set()
+
+    @event.listens_for(context.session_factory, "loaded_as_persistent")
+    def record_type(session, row):
+        loaded_types.add(type(row))
+
+    owner.get("/sync")
+
+    assert loaded_types & {Client, Job} == {Client}
 
 
 def test_cursor_of_another_epoch_gets_a_full_copy(owner):
