@@ -126,6 +126,30 @@ test('cash for part of a job', async ({ owner, phone, page }) => {
   await captureScreen(page, 'payment-undo');
 });
 
+test('a job paid while in progress', async ({ owner, phone, page }) => {
+  const client = await owner.createClient();
+  const service = await owner.createService();
+  const job = await owner.createJob(client, service, toInstant('08:00'));
+  await owner.createJob(client, service, toInstant('10:00', '2027-02-09'));
+  await owner.api.patch(`/jobs/${job.id}`, { status: 'in_progress' });
+  await phone.launch(owner);
+  await openCharge(phone);
+  await phone.press('Paid in cash');
+  await phone.press('Record payment');
+  await phone.getText('Next visit booked').waitFor();
+  await captureScreen(page, 'charge-paid-in-progress');
+  await phone.press('Complete job');
+  await phone.getText('Job completed').waitFor();
+});
+
+test('unpaid jobs without payouts', async ({ owner, phone, page }) => {
+  await createCompletedJob(owner);
+  await phone.launch(owner);
+  await phone.openTab('Earnings');
+  await phone.press(/^Unpaid/);
+  await captureScreen(page, 'earnings-unpaid-no-payouts');
+});
+
 test('payments older than the cache', async ({ owner, phone, page }) => {
   const clientId = (await owner.createClient()).id;
   await devApi.put('/dev/clock', { now: toInstant('10:00', '2026-03-02') });
@@ -138,13 +162,16 @@ test('payments older than the cache', async ({ owner, phone, page }) => {
   await captureScreen(page, 'earnings-period-empty', { height: 1000 });
   await phone.openTab('Year');
   await phone.press('Previous year');
+  await page
+    .getByRole('button', { name: 'Show more' })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'earnings-show-more');
   await page.route(`${API_URL}/payments?*cursor*`, route =>
     route.fulfill({ status: 503 }),
   );
   await phone.press('Show more');
-  await page.getByRole('alert').waitFor();
-  await page.getByRole('alert').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'earnings-show-more');
+  await phone.getText("More payments didn't load").scrollIntoViewIfNeeded();
+  await captureScreen(page, 'earnings-show-more-error');
 
   await page.route(`${API_URL}/payments/*`, () => {});
   await phone.press(/Priya Nair/);

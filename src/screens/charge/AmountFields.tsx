@@ -49,7 +49,7 @@ export const JobAmount = ({
   const [isEditing, setIsEditing] = useState(charge.quote.amountCents === 0);
 
   return (
-    <View style={styles.jobAmount}>
+    <View style={isEditing ? styles.jobField : styles.jobFigure}>
       <AppText variant="detail" color="textSecondary" align="center">
         {job.clientName} · {job.serviceName}
       </AppText>
@@ -116,6 +116,7 @@ export const SaleFields = ({ charge }: { charge: ChargeForm }) => {
 };
 
 const styles = StyleSheet.create({
-  jobAmount: { gap: spacing.xs, paddingTop: spacing.xl },
+  jobField: { gap: spacing.md },
+  jobFigure: { gap: spacing.xs, paddingTop: spacing.xl },
   amountInput: { ...typography.title, minHeight: 64 },
 });

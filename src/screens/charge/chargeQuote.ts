@@ -7,7 +7,7 @@ import {
 } from '../../utils/lineItems';
 import { calculateTax } from '../../utils/money';
 
-export interface ChargeQuote extends Itemization {
+interface ChargeQuote extends Itemization {
   /** Includes tax and excludes the tip. */
   amountCents: number;
   /** Earlier payments, which are subtracted from `lineItems` and tax. */

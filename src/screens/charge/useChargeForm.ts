@@ -9,7 +9,7 @@ import { getBalanceCents, isChargeable } from '../../utils/jobs';
 import { calculateTip } from '../../utils/money';
 import { quoteJob, quotePrice } from './chargeQuote';
 
-export interface ChargeValues {
+interface ChargeValues {
   amount: string;
   /** A percentage, or `other` for the amount typed in `otherTip`. */
   tip: number | 'other';

@@ -21,7 +21,7 @@ const MIN_DRAG_DISTANCE = 8;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export const CHART_HEIGHT = MAX_BAR_HEIGHT + VALUE_HEIGHT + AXIS_HEIGHT;
 
-export interface Bar {
+interface Bar {
   /** Read by screen readers, before the amount. */
   name: string;
   axisLabel: string;
@@ -41,6 +41,7 @@ interface BarColumnProps {
   bar: Bar;
   isHighlighted: boolean;
   maxCents: number;
+  width: number;
   valueAlignment: FlexAlignType;
 }
 
@@ -48,6 +49,7 @@ const BarColumn = ({
   bar,
   isHighlighted,
   maxCents,
+  width,
   valueAlignment,
 }: BarColumnProps) => {
   const { colors } = useThemeTokens();
@@ -78,7 +80,11 @@ const BarColumn = ({
           <AppText
             variant="captionStrong"
             maxFontSizeMultiplier={1.2}
-            style={[styles.value, { backgroundColor: colors.surface }]}
+            align="center"
+            style={[
+              styles.value,
+              { minWidth: width, backgroundColor: colors.surface },
+            ]}
           >
             {formatPrice(totalCents)}
           </AppText>
@@ -166,6 +172,7 @@ export const BarChart = ({
             bar={bar}
             isHighlighted={index === (draggedIndex ?? highlightedIndex)}
             maxCents={maxCents}
+            width={width / bars.length}
             valueAlignment={getValueAlignment(index, bars.length)}
           />
         ))}

@@ -39,6 +39,7 @@ export const EarningsReport = () => {
 
   const period = getPeriod(unit, offset, today);
   const previousPeriod = getPeriod(unit, offset - 1, today);
+  const listRange = selectedRange ?? period;
   const { days, error, refetch } = useDayTotals({
     from: previousPeriod.from,
     to: period.to,
@@ -109,7 +110,8 @@ export const EarningsReport = () => {
             />
           )}
           {!selectedRange && offset === 0 && <PendingCharges />}
-          <PaymentList range={selectedRange ?? period} />
+          {/* The key drops a paging error along with its range. */}
+          <PaymentList key={listRange.from + listRange.to} range={listRange} />
         </>
       )}
     </>

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   EmptyState,
-  ErrorBanner,
   ErrorState,
   ListCard,
   SkeletonList,
@@ -69,15 +69,21 @@ export const PaymentList = ({ range }: { range: DateRange }) => {
   return (
     <>
       <PaymentCard payments={items} />
-      <ErrorBanner message={paging.error && getErrorMessage(paging.error)} />
-      {paging.hasMore && (
-        <Button
-          variant="secondary"
-          label={t('earnings.showMore')}
-          isLoading={paging.isLoadingMore}
-          onPress={paging.loadMore}
-        />
-      )}
+      {paging.hasMore &&
+        (paging.error && !paging.isLoadingMore ? (
+          <Banner
+            tone="error"
+            message={t('earnings.moreFailed')}
+            action={{ label: t('common.retry'), onPress: paging.loadMore }}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('earnings.showMore')}
+            isLoading={paging.isLoadingMore}
+            onPress={paging.loadMore}
+          />
+        ))}
     </>
   );
 };

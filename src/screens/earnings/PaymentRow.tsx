@@ -75,7 +75,6 @@ export const PaymentRow = ({ payment, today }: PaymentRowProps) => {
         <AppText
           variant="bodyStrong"
           color={payment.status === 'succeeded' ? 'text' : 'textSecondary'}
-          maxFontSizeMultiplier={1.3}
           isTabular
         >
           {formatMoney(payment.totalCents)}

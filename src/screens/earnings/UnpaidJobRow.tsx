@@ -83,13 +83,13 @@ export const UnpaidJobRow = ({ job }: { job: Job }) => {
         title={job.clientName}
         subtitle={details.join(' · ')}
         trailing={
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} isTabular>
+          <AppText variant="bodyStrong" isTabular>
             {formatMoney(getBalanceCents(job))}
           </AppText>
         }
         onPress={() => navigate('JobDetail', { jobId: job.id })}
       />
-      {canTakeCards(business) && (
+      {canTakeCards(business) ? (
         <Button
           variant="secondary"
           size="compact"
@@ -99,6 +99,16 @@ export const UnpaidJobRow = ({ job }: { job: Job }) => {
           isLoading={isSending}
           isDisabled={!isOnline}
           onPress={sendLink}
+          style={styles.action}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          size="compact"
+          icon="cash"
+          label={t('charge.title')}
+          accessibilityLabel={`${t('charge.title')}: ${job.clientName}`}
+          onPress={() => navigate('Charge', { jobId: job.id })}
           style={styles.action}
         />
       )}

@@ -126,10 +126,10 @@ export const ClosedView = ({ payment, onRenewed }: ClosedViewProps) => {
           refusal ? `errors.${refusal}` : `payments.closed.${reason}.message`,
         )}
       />
-      {isRenewable && job && <BalanceNotice payment={payment} job={job} />}
       <Card>
         <AmountBreakdown {...payment} />
       </Card>
+      {isRenewable && job && <BalanceNotice payment={payment} job={job} />}
     </Screen>
   );
 };

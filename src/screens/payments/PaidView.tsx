@@ -8,44 +8,55 @@ import {
   ListRow,
   Screen,
   ScreenHeader,
+  showToast,
 } from '../../components';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useJobActions } from '../../hooks/useJobActions';
 import { useJob, useJobsOnDate } from '../../hooks/useJobs';
 import { useNow, useToday } from '../../hooks/useNow';
 import type { Job, Payment } from '../../services/api/models';
-import { findNextJob, getBalanceCents, isChargeable } from '../../utils/jobs';
+import { findNextJob, isChargeable } from '../../utils/jobs';
 import { isCardPayment } from '../../utils/payments';
-import { toMilliseconds } from '../../utils/time';
+import { BalanceRow, NextJobRow, RebookingRow } from './FollowUpRows';
 import { OverpaymentBanner } from './OverpaymentBanner';
 import { ReceiptRow } from './ReceiptRow';
 import { RefundSheet } from './RefundSheet';
 import { StatusHero } from './StatusHero';
 import { useSharePayment } from './usePaymentLink';
 
-const NextJobRow = ({ job, now }: { job: Job; now: number }) => {
+/** Closes the screen. A job that is paid while in progress is completed on the way. */
+const CloseButton = ({ job }: { job: Job | undefined }) => {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const { formatTime } = useFormatter();
-  const leaveBy = job.leaveBy ?? job.start;
+  const { goBack } = useNavigation();
+  const { updateJob } = useJobActions();
+  const getErrorMessage = useErrorMessage();
+
+  if (job?.status !== 'in_progress' || job.paymentState !== 'paid') {
+    return <Button label={t('common.done')} onPress={goBack} />;
+  }
+
+  const completeJob = async () => {
+    goBack();
+    const result = await updateJob(job.id, { status: 'completed' });
+    if (result.status === 'refused') {
+      showToast(getErrorMessage(result.error), { tone: 'error' });
+    } else {
+      showToast(t('day.toast.completed'));
+    }
+  };
 
   return (
-    <ListRow
-      icon="car-clock"
-      tone="travel"
-      title={t('payments.paid.next', { name: job.clientName })}
-      subtitle={
-        toMilliseconds(leaveBy) > now
-          ? t('payments.paid.leaveBy', { time: formatTime(leaveBy) })
-          : t('payments.paid.leaveNow')
-      }
-      onPress={() => navigate('JobDetail', { jobId: job.id })}
+    <Button
+      icon="check"
+      label={t('payments.paid.completeJob')}
+      onPress={completeJob}
     />
   );
 };
 
 export const PaidView = ({ payment }: { payment: Payment }) => {
   const { t } = useTranslation();
-  const { goBack, navigate } = useNavigation();
   const { formatMoney } = useFormatter();
   const sharePayment = useSharePayment();
   const [isRefundOpen, setIsRefundOpen] = useState(false);
@@ -59,7 +70,7 @@ export const PaidView = ({ payment }: { payment: Payment }) => {
   return (
     <Screen
       header={<ScreenHeader variant="close" />}
-      footer={<Button label={t('common.done')} onPress={goBack} />}
+      footer={<CloseButton job={job} />}
     >
       <StatusHero
         icon="check"
@@ -88,23 +99,8 @@ export const PaidView = ({ payment }: { payment: Payment }) => {
             onPress={() => sharePayment(payment)}
           />
         )}
-        {job && isChargeable(job) && (
-          <ListRow
-            icon="cash-clock"
-            tone="travel"
-            title={t('payments.paid.balance', {
-              amount: formatMoney(getBalanceCents(job)),
-            })}
-          />
-        )}
-        {job && (
-          <ListRow
-            icon="calendar-refresh-outline"
-            title={t('payments.paid.bookAgain', { name: job.clientName })}
-            subtitle={job.serviceName}
-            onPress={() => navigate('JobForm', { templateJobId: job.id })}
-          />
-        )}
+        {job && isChargeable(job) && <BalanceRow job={job} />}
+        {job && <RebookingRow job={job} />}
         {nextJob && <NextJobRow job={nextJob} now={now} />}
       </ListCard>
       <RefundSheet

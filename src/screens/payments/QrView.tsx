@@ -76,7 +76,12 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
   };
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={[
+        styles.screen,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
+    >
       <GradientBackground />
       <FocusedStatusBar barStyle="light-content" />
       <View style={[styles.bar, { marginTop: insets.top }]}>
@@ -124,18 +129,16 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
           <WaitingStatus payment={payment} />
         </View>
       </ScrollView>
-      <Button
-        variant="onGradientSecondary"
-        icon="message-text-outline"
-        label={t('payments.textInstead')}
-        isLoading={isTexting}
-        isDisabled={!isOnline}
-        onPress={sendLink}
-        style={[
-          styles.action,
-          { marginBottom: Math.max(insets.bottom, spacing.md) },
-        ]}
-      />
+      {isOnline && (
+        <Button
+          variant="onGradientSecondary"
+          icon="message-text-outline"
+          label={t('payments.textInstead')}
+          isLoading={isTexting}
+          onPress={sendLink}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 };
