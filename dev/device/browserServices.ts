@@ -38,9 +38,6 @@ watchDeviceState('languageTag', () => {
 
 const readToken = async (): Promise<string | null> => {
   const { keychainState, token } = getDeviceState();
-  if (keychainState === 'failing') {
-    throw new Error('Cannot read the token: keychainState is failing');
-  }
   return keychainState === 'unresponsive' ? new Promise(() => {}) : token;
 };
 

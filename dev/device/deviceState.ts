@@ -29,8 +29,8 @@ export interface DeviceState {
   externalActions: ExternalAction[];
   /** The content of the keychain. */
   token: string | null;
-  /** An unresponsive keychain holds the launch screen, and a failing one crashes the launch. */
-  keychainState: 'working' | 'unresponsive' | 'failing';
+  /** An unresponsive keychain holds the launch screen. */
+  keychainState: 'working' | 'unresponsive';
   /** Becomes the stored session at the next launch. */
   pendingSignIn: Schemas['VerifyResponse'] | null;
 }
