@@ -1,13 +1,11 @@
 import secrets
 import subprocess
 import sys
-from pathlib import Path
 
 import pytest
 
+from benchmarks.production_server import SERVER_DIRECTORY
 from vanward.production import create_production_app
-
-SERVER_DIRECTORY = Path(__file__).parent.parent
 
 
 @pytest.fixture(autouse=True)
@@ -25,15 +23,22 @@ def test_production_has_no_dev_route():
     assert [path for path in paths if path.startswith("/dev")] == []
 
 
+def list_imported_modules(statements):
+    program = f"{statements}; import sys; print(*sys.modules)"
+    command = [sys.executable, "-c", program]
+    return subprocess.check_output(command, cwd=SERVER_DIRECTORY, text=True).split()
+
+
 def test_production_imports_no_dev_module():
-    program = (
-        "import sys, vanward.production; vanward.production.create_production_app();"
-        "print('dev' in sys.modules)"
-    )
+    statements = "import vanward.production; vanward.production.create_production_app()"
 
-    output = subprocess.check_output([sys.executable, "-c", program], cwd=SERVER_DIRECTORY)
+    assert "dev" not in list_imported_modules(statements)
 
-    assert output.strip() == b"False"
+
+def test_start_up_imports_no_module_that_only_a_region_import_needs():
+    modules = list_imported_modules("import vanward.cli")
+
+    assert {"scipy.sparse", "scipy.spatial"}.isdisjoint(modules)
 
 
 def test_optional_gateways_are_absent_rather_than_fake():
