@@ -15,7 +15,7 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-type ToastContentProps = ToastOptions & { message: string };
+type ToastContentProps = ToastOptions & { message: string; isVisible: boolean };
 
 export const showToast = (
   message: string,
@@ -33,10 +33,13 @@ const ToastContent = ({
   message,
   tone = 'success',
   action,
+  isVisible,
 }: ToastContentProps) => {
   const styles = useStyles();
+  // Below the header, clear of its buttons.
+  const marginTop = useSafeAreaInsets().top + sizes.header;
   return (
-    <View style={styles.toast}>
+    <View aria-hidden={!isVisible} style={[styles.toast, { marginTop }]}>
       <Icon
         name={tone === 'success' ? 'check-circle' : 'alert-circle'}
         size={22}
@@ -62,17 +65,12 @@ const TOAST_CONFIG: ToastConfig = {
   // The host renders the default type, off screen, before the first toast.
   success: () => null,
   app: ({ props, isVisible }) => (
-    <View aria-hidden={!isVisible}>
-      <ToastContent {...props} />
-    </View>
+    <ToastContent {...props} isVisible={isVisible} />
   ),
 };
 
-/** Mounted once, above the navigator. A toast appears below the header, clear of its buttons. */
-export const ToastHost = () => {
-  const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.header} />;
-};
+/** Mounted once, above the navigator. */
+export const ToastHost = () => <Toast config={TOAST_CONFIG} topOffset={0} />;
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   toast: {
