@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../hooks/useFormatter';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -10,8 +10,12 @@ import { AppText } from './AppText';
 import { JobPaymentBadge, JobStatusBadge } from './JobStatusBadge';
 import { StatusBadge } from './StatusBadge';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const LEADING_WIDTH = 52;
+/** A price or a badge that leaves the text less than this moves to the next line. */
+const MIN_TEXT_WIDTH = 90;
 
 interface JobFlags {
   isNext?: boolean;
@@ -66,16 +70,25 @@ const JobRowBadge = ({ job, isNext, hasOverlap }: JobFlags & { job: Job }) => {
 
 export const JobRow = ({ job, onPress, showDate, ...flags }: JobRowProps) => {
   const { formatDate, formatPrice, splitTime, toDate } = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isTextLarge = useIsTextLarge();
   const date = toDate(job.start);
   const { digits, period } = splitTime(job.start);
   const [leadingText, leadingCaption] = showDate
     ? [String(Number(date.slice(8))), formatDate(date, 'monthShort')]
     : [digits, period];
+  const textStyle = [styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
 
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      <View style={{ minWidth: LEADING_WIDTH * fontScale }}>
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.item, !isTextLarge && styles.row]}
+    >
+      <View
+        style={
+          isTextLarge ? styles.line : { minWidth: LEADING_WIDTH * fontScale }
+        }
+      >
         <AppText variant="bodyStrong" isTabular>
           {leadingText}
         </AppText>
@@ -85,9 +98,9 @@ export const JobRow = ({ job, onPress, showDate, ...flags }: JobRowProps) => {
           </AppText>
         ) : null}
       </View>
-      <View style={styles.details}>
+      <View style={[styles.details, !isTextLarge && styles.fill]}>
         <View style={styles.line}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={textStyle}>
             {job.clientName}
           </AppText>
           <AppText variant="bodyStrong" isTabular>
@@ -99,7 +112,7 @@ export const JobRow = ({ job, onPress, showDate, ...flags }: JobRowProps) => {
             variant="detail"
             color="textSecondary"
             numberOfLines={2}
-            style={styles.text}
+            style={textStyle}
           >
             {job.serviceName}
           </AppText>
@@ -111,13 +124,15 @@ export const JobRow = ({ job, onPress, showDate, ...flags }: JobRowProps) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
-  details: { flex: 1, gap: 2 },
+  item: { paddingVertical: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  details: { gap: 2 },
+  fill: { flex: 1 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ import type { TabParamList } from '../../navigation/routes';
 import { addDays, DAYS_PER_WEEK } from '../../utils/dates';
 import { CalendarHeader } from './CalendarHeader';
 import { CalendarSummary } from './CalendarSummary';
-import { OlderJobsNotice } from './OlderJobsNotice';
+import { OlderJobsLoader } from './OlderJobsLoader';
 import { SwipePager } from './SwipePager';
 import { Timeline } from './Timeline';
 import type { CalendarMode } from './timelineScale';
@@ -41,6 +41,8 @@ export const CalendarScreen = ({
   const days = mode === 'week' ? week : week.filter(day => day.date === date);
   const selectDate = (newDate: string) =>
     setChosenDate(newDate === today ? null : newDate);
+  const isWeekCached = weekStart > addDays(today, -CACHED_HISTORY_DAYS);
+  const summary = <CalendarSummary days={days} selectedDate={date} />;
 
   return (
     <Screen
@@ -78,9 +80,10 @@ export const CalendarScreen = ({
           }}
         />
       </SwipePager>
-      <CalendarSummary days={days} selectedDate={date} />
-      {weekStart <= addDays(today, -CACHED_HISTORY_DAYS) && (
-        <OlderJobsNotice weekStart={weekStart} />
+      {isWeekCached ? (
+        summary
+      ) : (
+        <OlderJobsLoader weekStart={weekStart}>{summary}</OlderJobsLoader>
       )}
       <SwipePager
         style={styles.timeline}

@@ -2,8 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, LinkButton } from '../../components';
+import {
+  DetailText,
+  IconButton,
+  LinkButton,
+  type IconName,
+} from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { CalendarDay } from '../../store/jobSelectors';
 import { spacing } from '../../theme';
 import { sumDrives } from '../../utils/scheduling';
@@ -12,6 +18,20 @@ interface CalendarSummaryProps {
   days: CalendarDay[];
   selectedDate: string;
 }
+
+interface SummaryActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+/** Shows only its icon where the label leaves too little width for the summary. */
+const SummaryAction = (props: SummaryActionProps) =>
+  useIsNarrow() ? (
+    <IconButton variant="tinted" {...props} />
+  ) : (
+    <LinkButton {...props} />
+  );
 
 export const CalendarSummary = ({
   days,
@@ -32,23 +52,21 @@ export const CalendarSummary = ({
 
   return (
     <View style={styles.row}>
-      <AppText
-        variant="detail"
-        color="textSecondary"
-        maxFontSizeMultiplier={1.3}
-        style={styles.summary}
-      >
-        {jobs.length > 0 ? summary : t('calendar.empty')}
-      </AppText>
+      <View style={styles.summary}>
+        <DetailText>
+          {jobs.length > 0 ? summary : t('calendar.empty')}
+        </DetailText>
+      </View>
       {days.length === 1 && jobs.length > 0 ? (
-        <LinkButton
+        <SummaryAction
           icon="map-marker-path"
           label={t('day.action.route')}
           onPress={() => navigate('RouteOfDay', { date: selectedDate })}
         />
       ) : (
-        <LinkButton
-          label={t('calendar.block.action')}
+        <SummaryAction
+          icon="calendar-lock-outline"
+          label={t('calendar.block.link')}
           onPress={() => navigate('TimeBlockForm', { date: selectedDate })}
         />
       )}

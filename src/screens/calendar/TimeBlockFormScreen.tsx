@@ -42,7 +42,7 @@ export const TimeBlockFormScreen = ({
   const [block] = useState(() =>
     timeBlocks.find(({ id }) => 'blockId' in params && id === params.blockId),
   );
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const defaultValues = {
     title: block?.title ?? '',
@@ -75,7 +75,7 @@ export const TimeBlockFormScreen = ({
   );
   const closeForm = (message: string) => {
     form.discardDraft();
-    setIsDeleting(false);
+    setIsConfirmingRemoval(false);
     showToast(message);
     closeScreen();
   };
@@ -154,19 +154,19 @@ export const TimeBlockFormScreen = ({
           variant="destructivePlain"
           label={t('calendar.block.remove')}
           isDisabled={!isOnline}
-          onPress={() => setIsDeleting(true)}
+          onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
       <ConfirmationSheet
         isDestructive
-        isOpen={isDeleting}
+        isOpen={isConfirmingRemoval}
         title={t('calendar.block.removeTitle')}
         message={t('calendar.block.removeMessage')}
         confirmLabel={t('calendar.block.removeConfirm')}
         isLoading={remove.isPending}
         error={remove.error && getErrorMessage(remove.error)}
         onConfirm={deleteBlock}
-        onClose={() => setIsDeleting(false)}
+        onClose={() => setIsConfirmingRemoval(false)}
       />
     </Screen>
   );

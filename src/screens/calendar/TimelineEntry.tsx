@@ -2,10 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText, Touchable } from '../../components';
+import {
+  AppText,
+  joinDetails,
+  Touchable,
+  useFontScale,
+} from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Job, TimeBlock } from '../../services/api/models';
-import { spacing, tones, useThemeTokens, type Tone } from '../../theme';
+import {
+  spacing,
+  tones,
+  typography,
+  useThemeTokens,
+  type Tone,
+} from '../../theme';
 import { isOwed } from '../../utils/jobs';
 import type { PositionedEntry } from './dayLayout';
 import {
@@ -15,7 +26,7 @@ import {
 } from './timelineScale';
 import { TravelBar } from './TravelBar';
 
-const LINE_HEIGHT = 19;
+const DAY_BOX_PADDING_TOP = 6;
 /** The day view's bar is at least high enough for its label. */
 const MIN_BAR_HEIGHTS: Record<CalendarMode, number> = { day: 20, week: 5 };
 const CORNER_RADII: Record<CalendarMode, number> = { day: 8, week: 4 };
@@ -33,6 +44,14 @@ const getFrame = ({ position, mode }: EntryProps<unknown>) =>
     left: `${(100 * position.laneIndex) / position.laneCount}%`,
     width: `${100 / position.laneCount}%`,
   }) satisfies ViewStyle;
+
+/** Returns how many whole lines fit below the title of a box that is `height` points high. */
+const countDetailLines = (height: number, fontScale: number) => {
+  const titleHeight = typography.bodyStrong.lineHeight * fontScale;
+  const lineHeight = typography.detail.lineHeight * fontScale;
+  const freeHeight = height - DAY_BOX_PADDING_TOP - titleHeight;
+  return Math.max(0, Math.floor(freeHeight / lineHeight));
+};
 
 interface EntryBoxProps extends EntryProps<unknown> {
   tone: Tone;
@@ -54,7 +73,8 @@ const EntryBox = ({
   const { foreground, background } = tones[tone];
   const frame = getFrame(entryProps);
   const isDay = entryProps.mode === 'day';
-  const detailCount = isDay ? Math.floor(frame.height / LINE_HEIGHT - 1.5) : 0;
+  const fontScale = Math.min(useFontScale(), TIMELINE_MAX_FONT_SCALE);
+  const detailCount = isDay ? countDetailLines(frame.height, fontScale) : 0;
 
   return (
     <Touchable
@@ -150,7 +170,7 @@ export const JobEntry = (props: EntryProps<Job>) => {
       {...props}
       tone={job.paymentState === 'paid' ? 'success' : 'primary'}
       title={job.clientName}
-      details={[`${job.serviceName} · ${detail}`, job.address.text]}
+      details={[joinDetails([detail, job.serviceName]), job.address.text]}
       hasTravelBar={hasDrive(props.position)}
       onPress={() => navigate('JobDetail', { jobId: job.id })}
     />
@@ -186,7 +206,7 @@ const styles = StyleSheet.create({
   dayBox: {
     flex: 1,
     overflow: 'hidden',
-    paddingTop: 6,
+    paddingTop: DAY_BOX_PADDING_TOP,
     paddingLeft: spacing.md - 3,
     paddingRight: spacing.sm,
     borderLeftWidth: 3,

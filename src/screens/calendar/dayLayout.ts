@@ -11,7 +11,7 @@ export const MINUTES_PER_DAY = 24 * 60;
 /** Shorter entries are drawn this long, so that they stay readable. */
 const MIN_ENTRY_MINUTES = 30;
 
-export interface MinuteRange {
+interface MinuteRange {
   startMinute: number;
   endMinute: number;
 }

@@ -23,8 +23,7 @@ interface JobCardProps {
 const NextJobCard = ({ job, now, progress }: JobCardProps) => {
   const { t } = useTranslation();
   const externalApps = useExternalApps();
-  const { formatAddress, formatDuration, formatTime, splitTime } =
-    useFormatter();
+  const { formatDuration, formatTime, splitTime } = useFormatter();
   const isEnRoute = job.status === 'en_route';
   const deadline = isEnRoute ? job.start : (job.leaveBy ?? job.start);
   const minutesLeft = Math.ceil(getMinutesBetween(now, deadline));
@@ -57,8 +56,7 @@ const NextJobCard = ({ job, now, progress }: JobCardProps) => {
           ? undefined
           : t('home.card.countdown', { duration: formatDuration(minutesLeft) })
       }
-      detailIcon="car-outline"
-      detail={`${drive} · ${formatAddress(job.address)}`}
+      drive={drive}
     >
       <Button
         variant="onGradient"
@@ -86,8 +84,7 @@ const CurrentJobCard = ({
 }: JobCardProps & { nextJob?: Job }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { formatAddress, formatDuration, formatTime, splitTime } =
-    useFormatter();
+  const { formatDuration, formatTime, splitTime } = useFormatter();
   const minutesLeft = Math.ceil(getMinutesBetween(now, job.end));
   const { digits, period } = splitTime(job.end);
 
@@ -101,14 +98,13 @@ const CurrentJobCard = ({
       countdown={t(minutesLeft >= 0 ? 'home.card.left' : 'home.card.over', {
         duration: formatDuration(Math.abs(minutesLeft)),
       })}
-      detailIcon={nextJob?.leaveBy ? 'car-clock' : 'map-marker-outline'}
-      detail={
+      drive={
         nextJob?.leaveBy
           ? t('home.card.thenLeave', {
               time: formatTime(nextJob.leaveBy),
               client: nextJob.clientName,
             })
-          : formatAddress(job.address)
+          : undefined
       }
     >
       <Button

@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Job } from '../../services/api/models';
-import { isOwed, isUnstarted, sumBalances } from '../../utils/jobs';
+import { isUnstarted } from '../../utils/jobs';
 import { sumDrives } from '../../utils/scheduling';
 
 export const FinishedDayCard = ({ jobs }: { jobs: Job[] }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { formatDistance, formatDuration, formatMoney } = useFormatter();
+  const { formatDistance, formatDuration } = useFormatter();
   const completedJobs = jobs.filter(job => job.status === 'completed');
   const openJobs = jobs.filter(isUnstarted);
   const [firstOpenJob] = openJobs;
-  const owedCents = sumBalances(jobs.filter(isOwed));
   const { minutes, distanceMeters } = sumDrives(completedJobs);
 
   return (
@@ -37,14 +36,6 @@ export const FinishedDayCard = ({ jobs }: { jobs: Job[] }) => {
             duration: formatDuration(minutes),
             distance: formatDistance(distanceMeters),
           })}
-        />
-      )}
-      {owedCents > 0 && (
-        <ListRow
-          icon="cash-clock"
-          tone="travel"
-          title={t('home.finished.owed', { amount: formatMoney(owedCents) })}
-          onPress={() => navigate('UnpaidJobs')}
         />
       )}
     </ListCard>

@@ -34,25 +34,22 @@ export const HomeHeader = ({ now, today }: { now: number; today: string }) => {
       })}
       trailing={
         <View style={styles.actions}>
-          {!isNarrow && (
-            <Touchable
-              aria-label={t('home.planLabel', { plan: planName })}
-              onPress={() => navigate('Plan')}
-              style={styles.target}
-            >
-              <StatusBadge
-                label={planName}
-                tone={isPro ? proTone : 'neutral'}
-              />
-            </Touchable>
-          )}
           <Touchable
-            aria-label={t('home.profileLabel')}
-            onPress={() => navigate('Tabs', { screen: 'Settings' })}
+            aria-label={t('home.planLabel', { plan: planName })}
+            onPress={() => navigate('Plan')}
             style={styles.target}
           >
-            <Avatar name={ownerName} imageUrl={logoUrl} tone="primary" />
+            <StatusBadge label={planName} tone={isPro ? proTone : 'neutral'} />
           </Touchable>
+          {!isNarrow && (
+            <Touchable
+              aria-label={t('home.profileLabel')}
+              onPress={() => navigate('Tabs', { screen: 'Settings' })}
+              style={styles.target}
+            >
+              <Avatar name={ownerName} imageUrl={logoUrl} tone="primary" />
+            </Touchable>
+          )}
         </View>
       }
     />

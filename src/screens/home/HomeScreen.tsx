@@ -11,6 +11,7 @@ import { DayCard } from './DayCard';
 import { HomeHeader } from './HomeHeader';
 import { HomeNotices } from './HomeNotices';
 import { OpenJobNotice } from './OpenJobNotice';
+import { OwedJobsCard } from './OwedJobsCard';
 import { useRequestedNavigation } from './useRequestedNavigation';
 
 const COUNTDOWN_INTERVAL_MS = 10_000;
@@ -29,8 +30,8 @@ export const HomeScreen = () => {
       <HomeNotices />
       <DayCard now={now} today={today} progress={progress} />
       <ErrorBanner message={progress.errorMessage} />
+      <OwedJobsCard today={today} />
       <OpenJobNotice today={today} />
-      <AccountPrompts today={today} />
       <ShortcutRow
         shortcuts={[
           {
@@ -56,6 +57,7 @@ export const HomeScreen = () => {
         ]}
       />
       <Agenda now={now} today={today} />
+      <AccountPrompts today={today} />
     </Screen>
   );
 };

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import {
   AppText,
+  DetailText,
   GradientBackground,
   Icon,
   JobActionRow,
+  joinDetails,
   Touchable,
   type IconName,
 } from '../../components';
@@ -22,9 +24,26 @@ interface JobHeroCardProps {
   figure: string;
   unit?: string;
   countdown?: string;
-  detailIcon: IconName;
-  detail: string;
+  /** A line about driving, below the address. */
+  drive?: string;
 }
+
+const DetailLine = ({ icon, text }: { icon: IconName; text: string }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.detailLine}>
+      <Icon name={icon} size={18} color="onGradientSecondary" />
+      <AppText
+        variant="detail"
+        color="onGradientSecondary"
+        numberOfLines={2}
+        style={styles.detail}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+};
 
 /** The gradient card of Home. Its text opens the job, and its children are the buttons. */
 export const JobHeroCard = ({
@@ -34,13 +53,12 @@ export const JobHeroCard = ({
   figure,
   unit,
   countdown,
-  detailIcon,
-  detail,
+  drive,
   children,
 }: PropsWithChildren<JobHeroCardProps>) => {
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const { formatTime } = useFormatter();
+  const { formatAddress, formatTime } = useFormatter();
 
   return (
     <View style={styles.card}>
@@ -66,19 +84,18 @@ export const JobHeroCard = ({
             </AppText>
           ) : null}
         </AppText>
-        <AppText variant="bodyStrong" color="onGradient">
-          {job.serviceName} · {job.clientName} · {formatTime(job.start)}
-        </AppText>
-        <View style={styles.detailLine}>
-          <Icon name={detailIcon} size={18} color="onGradientSecondary" />
-          <AppText
-            variant="detail"
-            color="onGradientSecondary"
-            style={styles.detail}
-          >
-            {detail}
-          </AppText>
-        </View>
+        <DetailText variant="bodyStrong" color="onGradient">
+          {joinDetails([
+            job.serviceName,
+            job.clientName,
+            formatTime(job.start),
+          ])}
+        </DetailText>
+        <DetailLine
+          icon="map-marker-outline"
+          text={formatAddress(job.address)}
+        />
+        {drive ? <DetailLine icon="car-outline" text={drive} /> : null}
       </Touchable>
       <JobActionRow progress={progress}>{children}</JobActionRow>
     </View>
@@ -108,6 +125,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // On iOS, a nested line height would override the figure's.
   unit: { letterSpacing: 0, lineHeight: undefined },
-  detailLine: { flexDirection: 'row', gap: 6, marginTop: spacing.xs },
+  detailLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: spacing.xs,
+  },
   detail: { flex: 1 },
 }));

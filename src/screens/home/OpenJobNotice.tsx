@@ -9,34 +9,37 @@ import { isChargeable } from '../../utils/jobs';
 
 const LOOKBACK_DAY_COUNT = 7;
 
-/** Names an earlier job that is neither completed nor paid, which Unpaid does not list. */
+/** Counts the earlier jobs that are neither completed nor paid, which Unpaid does not list. */
 export const OpenJobNotice = ({ today }: { today: string }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatDate, toDate } = useFormatter();
-  const job = useJobsByDate(
+  const pastDays = useJobsByDate(
     addDays(today, -LOOKBACK_DAY_COUNT),
     LOOKBACK_DAY_COUNT,
-  )
-    .flatMap(day => day.jobs)
-    .find(
-      pastJob =>
-        pastJob.status !== 'completed' &&
-        isChargeable(pastJob) &&
-        toDate(pastJob.end) < today,
-    );
+  );
+  // A job that crosses midnight is listed on both days.
+  const pastJobs = [...new Set(pastDays.flatMap(day => day.jobs))];
+  const openJobs = pastJobs.filter(
+    job =>
+      job.status !== 'completed' &&
+      isChargeable(job) &&
+      toDate(job.end) < today,
+  );
+  const [oldestJob] = openJobs;
 
-  return job ? (
+  return oldestJob ? (
     <Banner
       tone="travel"
       icon="clock-alert-outline"
       message={t('home.openJob.message', {
-        client: job.clientName,
-        date: formatDate(toDate(job.start), 'short'),
+        count: openJobs.length,
+        client: oldestJob.clientName,
+        date: formatDate(toDate(oldestJob.start), 'short'),
       })}
       action={{
         label: t('home.openJob.action'),
-        onPress: () => navigate('JobDetail', { jobId: job.id }),
+        onPress: () => navigate('JobDetail', { jobId: oldestJob.id }),
       }}
     />
   ) : null;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   buildJob,
@@ -31,6 +32,7 @@ const openForm = async (params, records = {}) => {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabsScreen} />
       <Stack.Screen name="JobDetail" component={EmptyScreen} />
+      <Stack.Screen name="ServiceForm" component={EmptyScreen} />
       <Stack.Screen name="JobForm" component={JobFormScreen} />
     </Stack.Navigator>,
     { records },
@@ -112,7 +114,26 @@ test('offline, a job during blocked time shows a warning', async () => {
 test('offline, the form shows an estimated leave-by time', async () => {
   await openForm({ clientId: 'client-1', start: getMondayInstant('12:30') });
 
-  expect(
-    screen.getByText('Leave by 12:08 PM · 17 min, estimated'),
-  ).toBeTruthy();
+  expect(screen.getByText('Leave by 12:08 PM')).toBeTruthy();
+  expect(screen.getByText('17 min, estimated')).toBeTruthy();
+});
+
+test('without any service, Choose a service opens the service form', async () => {
+  const { navigation } = await openForm({}, { services: [] });
+
+  fireEvent.press(screen.getByRole('button', { name: /Choose a service/ }));
+  await flushEffects();
+
+  expect(navigation.getState().routes.at(-1).name).toBe('ServiceForm');
+});
+
+test('a save without a client announces that details are missing', async () => {
+  await openForm({});
+
+  pressSave();
+  await flushEffects();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Fill in the marked details to save this job.',
+  );
 });

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Avatar,
   ClientPickerSheet,
+  joinDetails,
   ListCard,
   ListRow,
   type ListRowProps,
@@ -22,6 +24,7 @@ export const JobPartiesCard = ({ jobForm }: { jobForm: JobForm }) => {
   const { form, values, changeValues, client, clientName, serviceName } =
     jobForm;
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { formatAddress, formatDuration, formatPhone } = useFormatter();
   const getClientValues = useGetClientValues();
   const [openSheet, setOpenSheet] = useState<Part | null>(null);
@@ -46,13 +49,18 @@ export const JobPartiesCard = ({ jobForm }: { jobForm: JobForm }) => {
     });
   };
 
+  const editPart = (part: Part) =>
+    part === 'service' && jobForm.activeServices.length === 0
+      ? navigate('ServiceForm')
+      : setOpenSheet(part);
+
   const getRowProps = (
     part: Part,
     title: string | undefined,
     subtitle: string | undefined,
     wasDeleted = false,
   ): ListRowProps => {
-    const onPress = () => setOpenSheet(part);
+    const onPress = () => editPart(part);
     if (title) {
       return { title, subtitle, onPress };
     }
@@ -92,9 +100,10 @@ export const JobPartiesCard = ({ jobForm }: { jobForm: JobForm }) => {
           {...getRowProps(
             'service',
             serviceName,
-            [formatDuration(values.durationMin), ...(addOnNames ?? [])].join(
-              ' · ',
-            ),
+            joinDetails([
+              formatDuration(values.durationMin),
+              ...(addOnNames ?? []),
+            ]),
             values.serviceId !== null,
           )}
         />

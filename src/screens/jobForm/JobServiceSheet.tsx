@@ -1,14 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  ChoiceRow,
-  EmptyState,
-  FieldFrame,
-  Sheet,
-} from '../../components';
+import { Button, ChoiceRow, FieldFrame, Sheet } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { AddOn, Service } from '../../services/api/models';
 import { getServiceValues } from './jobFormValues';
@@ -22,7 +15,6 @@ interface JobServiceSheetProps {
 export const JobServiceSheet = ({ jobForm, onClose }: JobServiceSheetProps) => {
   const { activeServices, service, values, changeValues } = jobForm;
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const formatter = useFormatter();
   const { formatDuration, formatPrice } = formatter;
 
@@ -40,25 +32,9 @@ export const JobServiceSheet = ({ jobForm, onClose }: JobServiceSheetProps) => {
       : [...values.addOnIds, id];
     changeValues(getServiceValues(currentService, addOnIds, formatter));
   };
-  const createService = () => {
-    onClose();
-    navigate('ServiceForm');
-  };
 
   return (
     <Sheet isOpen title={t('jobForm.service.choose')} onClose={onClose}>
-      {activeServices.length === 0 && (
-        <EmptyState
-          icon="toolbox-outline"
-          title={t('jobForm.service.emptyTitle')}
-          message={t('jobForm.service.emptyMessage')}
-          action={{
-            label: t('jobForm.service.create'),
-            icon: 'plus',
-            onPress: createService,
-          }}
-        />
-      )}
       <View role="radiogroup">
         {activeServices.map(option => (
           <ChoiceRow

@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Columns, DateField, Icon, TimeField } from '../../components';
+import {
+  Columns,
+  DateField,
+  DetailText,
+  Icon,
+  joinDetails,
+  TimeField,
+} from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
 import { ConflictBanner } from './ConflictBanner';
@@ -52,16 +59,19 @@ export const JobTimeFields = ({
       {drive && drive.travelMin > 0 && conflicts.length === 0 && (
         <View style={styles.drive}>
           <Icon name="car-clock" size={18} color="travelText" />
-          <AppText variant="detail" color="travelText" style={styles.driveText}>
-            {t('day.drive.leaveBy', { time: formatTime(drive.leaveBy) })}
-            {' · '}
-            {t(
-              drive.isTravelEstimated
-                ? 'day.drive.estimated'
-                : 'day.drive.typical',
-              { duration: formatDuration(drive.travelMin) },
-            )}
-          </AppText>
+          <View style={styles.driveText}>
+            <DetailText color="travelText">
+              {joinDetails([
+                t('day.drive.leaveBy', { time: formatTime(drive.leaveBy) }),
+                t(
+                  drive.isTravelEstimated
+                    ? 'day.drive.estimated'
+                    : 'day.drive.typical',
+                  { duration: formatDuration(drive.travelMin) },
+                ),
+              ])}
+            </DetailText>
+          </View>
         </View>
       )}
       {address && values.serviceId && (

@@ -34,7 +34,7 @@ export interface JobFormValues {
 }
 
 /** Where and when the job would be. Null while the form cannot tell. */
-export interface Placement {
+interface Placement {
   address: Address;
   start: string;
   end: string;

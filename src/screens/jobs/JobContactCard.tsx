@@ -6,8 +6,10 @@ import {
   Avatar,
   IconButton,
   isApproximate,
+  joinDetails,
   ListCard,
   ListRow,
+  useIsTextLarge,
 } from '../../components';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -16,56 +18,67 @@ import { useClient } from '../../hooks/useRecords';
 import type { Job } from '../../services/api/models';
 import { spacing } from '../../theme';
 
+const ContactButtons = ({ job }: { job: Job }) => {
+  const { t } = useTranslation();
+  const externalApps = useExternalApps();
+  const { phoneE164, email } = useGetJobContact()(job);
+
+  if (phoneE164) {
+    return (
+      <>
+        <IconButton
+          variant="tinted"
+          icon="phone-outline"
+          label={t('jobDetail.call')}
+          onPress={() => externalApps.callPhone(phoneE164)}
+        />
+        <IconButton
+          variant="tinted"
+          icon="message-text-outline"
+          label={t('jobDetail.text')}
+          onPress={() => externalApps.composeText(phoneE164)}
+        />
+      </>
+    );
+  }
+  return email ? (
+    <IconButton
+      variant="tinted"
+      icon="email-outline"
+      label={t('jobDetail.email')}
+      onPress={() => externalApps.composeEmail(email)}
+    />
+  ) : null;
+};
+
 const ClientRow = ({ job }: { job: Job }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const externalApps = useExternalApps();
   const { formatPhone } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const client = useClient(job.clientId);
   const { phoneE164, email } = useGetJobContact()(job);
-  const details = [
-    phoneE164 ? formatPhone(phoneE164) : email,
-    job.source === 'booking' && t('day.flag.bookedOnline'),
-    !client && t('jobDetail.deletedClient'),
-  ];
 
   return (
-    <View style={styles.row}>
-      <View style={styles.client}>
+    <View style={!isTextLarge && styles.row}>
+      <View style={!isTextLarge && styles.fill}>
         <ListRow
           leading={<Avatar name={job.clientName} />}
           title={job.clientName}
-          subtitle={details.filter(Boolean).join('\n')}
+          subtitle={joinDetails([
+            phoneE164 ? formatPhone(phoneE164) : email,
+            job.source === 'booking' && t('day.flag.bookedOnline'),
+            !client && t('jobDetail.deletedClient'),
+          ])}
           trailing={null}
           onPress={
             client && (() => navigate('ClientDetail', { clientId: client.id }))
           }
         />
       </View>
-      {phoneE164 && (
-        <>
-          <IconButton
-            variant="tinted"
-            icon="phone-outline"
-            label={t('jobDetail.call')}
-            onPress={() => externalApps.callPhone(phoneE164)}
-          />
-          <IconButton
-            variant="tinted"
-            icon="message-text-outline"
-            label={t('jobDetail.text')}
-            onPress={() => externalApps.composeText(phoneE164)}
-          />
-        </>
-      )}
-      {!phoneE164 && email && (
-        <IconButton
-          variant="tinted"
-          icon="email-outline"
-          label={t('jobDetail.email')}
-          onPress={() => externalApps.composeEmail(email)}
-        />
-      )}
+      <View style={[styles.row, isTextLarge && styles.buttonsBelowText]}>
+        <ContactButtons job={job} />
+      </View>
     </View>
   );
 };
@@ -87,9 +100,7 @@ export const JobContactCard = ({ job }: { job: Job }) => {
         icon="map-marker-outline"
         tone="neutral"
         title={address.text}
-        subtitle={
-          addressDetails.filter(Boolean).join(' · ') || address.locality
-        }
+        subtitle={joinDetails(addressDetails) || address.locality}
         trailing={
           <IconButton
             variant="tinted"
@@ -105,5 +116,6 @@ export const JobContactCard = ({ job }: { job: Job }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  client: { flex: 1 },
+  fill: { flex: 1 },
+  buttonsBelowText: { justifyContent: 'flex-end', paddingBottom: spacing.md },
 });

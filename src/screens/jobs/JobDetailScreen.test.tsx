@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildJob } from '../../../test/factories';
+import { buildJob, buildPayment } from '../../../test/factories';
 import { renderWithStore } from '../../../test/render';
 import { Stack } from '../../navigation/stack';
 import { selectJobsById } from '../../store/jobSelectors';
@@ -56,4 +56,12 @@ test('a job says that its client was deleted', async () => {
   await openJob(buildJob({ clientId: null }), { clients: [] });
 
   expect(screen.getByText('Deleted client')).toBeTruthy();
+});
+
+test('a payment above the price names its tip', async () => {
+  const payment = buildPayment({ tipCents: 2000, totalCents: 20000 });
+
+  await openJob(buildJob(), { payments: [payment] });
+
+  expect(screen.getByText('Includes a $20.00 tip')).toBeTruthy();
 });

@@ -5,9 +5,12 @@ import { View } from 'react-native';
 import {
   AppText,
   Card,
+  DetailText,
   ErrorBanner,
   JobStatusBadge,
+  joinDetails,
   Screen,
+  StatusBarScrim,
 } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJobProgress } from '../../hooks/useJobProgress';
@@ -19,7 +22,7 @@ import type { Job } from '../../services/api/models';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { JobContactCard } from './JobContactCard';
 import { JobFooter } from './JobFooter';
-import { JobMap, StatusBarScrim } from './JobMap';
+import { JobMap } from './JobMap';
 import { JobMenuSheet } from './JobMenuSheet';
 import { JobNotices } from './JobNotices';
 import { JobPaymentCard } from './JobPaymentCard';
@@ -44,10 +47,14 @@ const JobTitle = ({ job }: { job: Job }) => {
         {job.serviceName}
       </AppText>
       <View style={styles.timeLine}>
-        <AppText variant="detail" color="textSecondary" style={styles.time}>
-          {formatRelativeDate(toDate(job.start), today)} ·{' '}
-          {formatTimeRange(job.start, job.end)}
-        </AppText>
+        <View style={styles.time}>
+          <DetailText>
+            {joinDetails([
+              formatRelativeDate(toDate(job.start), today),
+              formatTimeRange(job.start, job.end),
+            ])}
+          </DetailText>
+        </View>
         <JobStatusBadge job={job} />
       </View>
       {job.repeatEveryWeeks !== null && (

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton, MapHeader } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
-import { createThemedStyles } from '../../theme';
 import type { JobLeg } from './useJobLeg';
 
 const HEIGHT_RATIO = 0.32;
@@ -38,20 +36,3 @@ export const JobMap = ({
     />
   );
 };
-
-/** Keeps the status bar readable while the map and the cards scroll under it. */
-export const StatusBarScrim = () => {
-  const styles = useStyles();
-  return <View style={[styles.scrim, { height: useSafeAreaInsets().top }]} />;
-};
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  scrim: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    opacity: 0.8,
-    backgroundColor: colors.background,
-  },
-}));

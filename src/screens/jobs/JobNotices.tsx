@@ -45,8 +45,8 @@ const DriveNotice = ({ leg, progress }: JobNoticesProps) => {
       <Banner
         tone="travel"
         icon="car-clock"
-        title={isScheduled ? `${departure} ·` : undefined}
-        message={drive}
+        title={isScheduled ? departure : undefined}
+        message={isScheduled ? `\n${drive}` : drive}
       />
       {isScheduled && toDate(job.leaveBy) <= toDate(now) && (
         <Button

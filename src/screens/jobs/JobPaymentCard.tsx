@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, JobPaymentBadge, ListCard, ListRow } from '../../components';
+import {
+  AppText,
+  JobPaymentBadge,
+  joinDetails,
+  ListCard,
+  ListRow,
+} from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePayments } from '../../hooks/useRecords';
 import type { Job, Payment } from '../../services/api/models';
@@ -28,7 +34,7 @@ const PaymentRow = ({ payment }: { payment: Payment }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatDateTime, formatMoney } = useFormatter();
-  const { id: paymentId, paidAt } = payment;
+  const { id: paymentId, paidAt, tipCents } = payment;
   const amount = formatMoney(payment.totalCents);
 
   return (
@@ -38,7 +44,10 @@ const PaymentRow = ({ payment }: { payment: Payment }) => {
       title={t(paidAt ? 'jobDetail.received' : 'jobDetail.requested', {
         amount,
       })}
-      subtitle={formatDateTime(paidAt ?? payment.createdAt)}
+      subtitle={joinDetails([
+        formatDateTime(paidAt ?? payment.createdAt),
+        tipCents > 0 && t('jobDetail.tip', { amount: formatMoney(tipCents) }),
+      ])}
       onPress={() =>
         navigate(paidAt ? 'PaymentDetail' : 'PaymentStatus', { paymentId })
       }

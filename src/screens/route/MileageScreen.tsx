@@ -6,10 +6,13 @@ import {
   AppText,
   Button,
   Card,
+  DetailText,
   EmptyState,
   ErrorState,
   IconButton,
+  joinDetails,
   ListCard,
+  NeedsConnectionBanner,
   ProgressBar,
   Screen,
   ScreenHeader,
@@ -63,10 +66,12 @@ const YearLog = ({ mileage }: { mileage: Schemas['MileageResponse'] }) => {
               <View style={styles.line}>
                 <View style={styles.fill}>
                   <AppText variant="bodyStrong">{name}</AppText>
-                  <AppText variant="detail" color="textSecondary">
-                    {t('route.mileage.jobs', { count: month.jobCount })} ·{' '}
-                    {t('route.mileage.days', { count: month.dayCount })}
-                  </AppText>
+                  <DetailText>
+                    {joinDetails([
+                      t('route.mileage.jobs', { count: month.jobCount }),
+                      t('route.mileage.days', { count: month.dayCount }),
+                    ])}
+                  </DetailText>
                 </View>
                 <AppText variant="bodyStrong" isTabular>
                   {formatDistance(month.distanceMeters)}
@@ -130,6 +135,9 @@ export const MileageScreen = () => {
           onPress={() => setYear(year + 1)}
         />
       </View>
+      {data && !isOnline && (
+        <NeedsConnectionBanner message={t('route.mileage.offline')} />
+      )}
       {data && <YearLog mileage={data} />}
       {!data && !error && <SkeletonList rowCount={5} />}
       {!data && error && (

@@ -11,6 +11,7 @@ import {
   Sheet,
   showToast,
   Switch,
+  useIsTextLarge,
 } from '../../components';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -35,7 +36,13 @@ interface ProposedStopProps {
 const ProposedStop = ({ number, job, move }: ProposedStopProps) => {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const unmovedKey = job.isPinned ? 'staysPinned' : 'stays';
+  const time = (
+    <AppText variant="bodyStrong" color={move ? 'primary' : 'textSecondary'}>
+      {formatTime(move?.start ?? job.start)}
+    </AppText>
+  );
 
   return (
     <View accessible style={styles.stop}>
@@ -44,15 +51,14 @@ const ProposedStop = ({ number, job, move }: ProposedStopProps) => {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {job.clientName}
         </AppText>
+        {isTextLarge && time}
         <AppText variant="detail" color="textSecondary">
           {move
             ? t('route.reorder.was', { time: formatTime(move.previousStart) })
             : t(`route.reorder.${unmovedKey}`)}
         </AppText>
       </View>
-      <AppText variant="bodyStrong" color={move ? 'primary' : 'textSecondary'}>
-        {formatTime(move?.start ?? job.start)}
-      </AppText>
+      {!isTextLarge && time}
     </View>
   );
 };

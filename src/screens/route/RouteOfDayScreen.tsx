@@ -5,12 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   AppText,
+  DetailText,
   Divider,
   IconButton,
   ListRow,
   MapHeader,
   PullToRefresh,
   Screen,
+  StatusBarScrim,
+  useIsTextLarge,
 } from '../../components';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -27,6 +30,7 @@ import { ReorderOffer } from './ReorderOffer';
 import { StopList } from './StopList';
 
 const MAP_HEIGHT_RATIO = 0.42;
+const LARGE_TEXT_MAP_HEIGHT_RATIO = 0.3;
 
 export const RouteOfDayScreen = ({
   navigation,
@@ -36,6 +40,9 @@ export const RouteOfDayScreen = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const mapHeightRatio = useIsTextLarge()
+    ? LARGE_TEXT_MAP_HEIGHT_RATIO
+    : MAP_HEIGHT_RATIO;
   const { DateTimePicker } = useDeviceServices();
   const { formatDistance, formatDuration, formatRelativeDate } = useFormatter();
   const { baseAddress } = useBusiness();
@@ -52,10 +59,10 @@ export const RouteOfDayScreen = ({
   };
 
   return (
-    <Screen isFullBleed isScrollable={false}>
+    <Screen isFullBleed isScrollable={false} overlay={<StatusBarScrim />}>
       <MapHeader
         isInteractive
-        height={height * MAP_HEIGHT_RATIO}
+        height={height * mapHeightRatio}
         origin={baseAddress}
         pins={stops.map(({ address, status }, index) => ({
           ...address,
@@ -74,10 +81,14 @@ export const RouteOfDayScreen = ({
       <View style={styles.panel}>
         <View style={styles.titleLine}>
           <View style={styles.title}>
-            <AppText role="heading" variant="heading">
+            <AppText
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={1.6}
+            >
               {t('route.title', { day: formatRelativeDate(date, today) })}
             </AppText>
-            <AppText variant="detail" color="textSecondary">
+            <DetailText>
               {stops.length > 0
                 ? t('route.summary', {
                     count: stops.length,
@@ -85,7 +96,7 @@ export const RouteOfDayScreen = ({
                     distance: formatDistance(distanceMeters),
                   })
                 : t('route.noStops')}
-            </AppText>
+            </DetailText>
           </View>
           <IconButton
             variant="plain"

@@ -3,7 +3,14 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Button, Icon, Touchable } from '../../components';
+import {
+  AppText,
+  Button,
+  DetailText,
+  Icon,
+  joinDetails,
+  Touchable,
+} from '../../components';
 import { useDriveLabel } from '../../hooks/useDriveLabel';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Job } from '../../services/api/models';
@@ -47,11 +54,10 @@ export const StopList = ({ date, stops }: { date: string; stops: Job[] }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const { formatAddress, formatTime, toInstant } = useFormatter();
+  const { formatAddress, formatTime } = useFormatter();
   const firstLeaveBy = stops[0]?.leaveBy;
 
   if (stops.length === 0) {
-    const start = toInstant(date, '09:00') ?? undefined;
     return (
       <View style={styles.empty}>
         <AppText color="textSecondary">{t('route.emptyMessage')}</AppText>
@@ -59,7 +65,7 @@ export const StopList = ({ date, stops }: { date: string; stops: Job[] }) => {
           variant="secondary"
           icon="plus"
           label={t('day.action.newJob')}
-          onPress={() => navigate('JobForm', { start })}
+          onPress={() => navigate('JobForm', { date })}
         />
       </View>
     );
@@ -71,11 +77,15 @@ export const StopList = ({ date, stops }: { date: string; stops: Job[] }) => {
         <View style={styles.base}>
           <Icon name="home-outline" size={18} color="textSecondary" />
         </View>
-        <AppText variant="detail" color="textSecondary" style={styles.text}>
-          {t('route.base')}
-          {firstLeaveBy &&
-            ` · ${t('day.drive.leaveBy', { time: formatTime(firstLeaveBy) })}`}
-        </AppText>
+        <View style={styles.text}>
+          <DetailText>
+            {joinDetails([
+              t('route.base'),
+              firstLeaveBy &&
+                t('day.drive.leaveBy', { time: formatTime(firstLeaveBy) }),
+            ])}
+          </DetailText>
+        </View>
       </View>
       {stops.map((job, index) => (
         <Fragment key={job.id}>
@@ -93,13 +103,12 @@ export const StopList = ({ date, stops }: { date: string; stops: Job[] }) => {
                 <AppText variant="bodyStrong" numberOfLines={2}>
                   {job.clientName}
                 </AppText>
-                <AppText
-                  variant="detail"
-                  color="textSecondary"
-                  numberOfLines={2}
-                >
-                  {formatTime(job.start)} · {formatAddress(job.address)}
-                </AppText>
+                <DetailText>
+                  {joinDetails([
+                    formatTime(job.start),
+                    formatAddress(job.address),
+                  ])}
+                </DetailText>
               </View>
             </Touchable>
             {stops.length > 1 && <PinButton job={job} />}
