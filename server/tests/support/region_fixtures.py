@@ -5,14 +5,17 @@ from vanward.database import create_database_engine, create_session_factory
 from vanward.regions.importing import RegionOptions, delete_region, import_region
 
 
-@pytest.fixture(scope="session")
+@pytest.fixture(scope="module")
 def neubrandenburg(database_url):
-    """The Region of Neubrandenburg, which stays imported for the rest of the test session."""
+    """Imports the bundled extract, for the tests of one module only."""
     engine = create_database_engine(database_url)
-    with create_session_factory(engine).begin() as session:
-        region = import_region(session, NEUBRANDENBURG_PATH, NEUBRANDENBURG)
+    session_factory = create_session_factory(engine)
+    with session_factory.begin() as session:
+        import_region(session, NEUBRANDENBURG_PATH, NEUBRANDENBURG)
+    yield
+    with session_factory.begin() as session:
+        delete_region(session, NEUBRANDENBURG.name)
     engine.dispose()
-    return region
 
 
 @pytest.fixture
