@@ -24,6 +24,7 @@ test('home through a day', async ({ owner, phone, page }) => {
 
   await phone.press(/^Complete$/);
   await expect(phone.getText('Charge Priya Nair')).toBeVisible();
+  await expect(phone.getText('Job completed')).toBeHidden();
   await captureScreen(page, 'home-to-charge');
 
   for (const { job } of [elena, ken]) {
@@ -56,7 +57,7 @@ test('home near the free limit', async ({ owner, phone, page }) => {
   await owner.setPlan('free');
   await phone.launch(owner, { areExactAlarmsAllowed: false });
   await expect(phone.getText('22 of 30')).toBeVisible();
-  await captureScreen(page, 'home-free-limit', { height: 1000 });
+  await captureScreen(page, 'home-free-limit', { height: 1200 });
 });
 
 test('unsent and refused edits', async ({ owner, phone, page }) => {
@@ -98,5 +99,5 @@ test('home on a day without jobs', async ({ owner, phone, page }) => {
   await owner.createJob(client, service, toInstant('09:30', '2027-01-14'));
   await phone.launch(owner);
   await expect(phone.getText('No jobs today')).toBeVisible();
-  await captureScreen(page, 'home-no-jobs');
+  await captureScreen(page, 'home-no-jobs', { height: 1400 });
 });

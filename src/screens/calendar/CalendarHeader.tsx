@@ -40,7 +40,8 @@ export const CalendarHeader = ({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isNarrow = useIsNarrow();
   const year = date.slice(0, 4);
-  const month = today.startsWith(year)
+  const isThisYear = today.startsWith(year);
+  const month = isThisYear
     ? formatDate(date, isNarrow ? 'monthShort' : 'monthName')
     : `${formatDate(date, 'monthShort')} ${year}`;
 
@@ -52,7 +53,7 @@ export const CalendarHeader = ({
         style={styles.month}
       >
         <AppText
-          variant="title"
+          variant={isNarrow && !isThisYear ? 'heading' : 'title'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}
           style={styles.monthName}

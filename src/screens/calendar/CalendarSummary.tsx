@@ -6,6 +6,7 @@ import {
   DetailText,
   IconButton,
   LinkButton,
+  useIsTextLarge,
   type IconName,
 } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -40,6 +41,7 @@ export const CalendarSummary = ({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatDuration, formatPrice, toDate } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   // A job that crosses midnight counts on its start day.
   const jobs = days.flatMap(day =>
     day.jobs.filter(job => toDate(job.start) === day.date),
@@ -53,7 +55,7 @@ export const CalendarSummary = ({
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
-        <DetailText>
+        <DetailText variant={isTextLarge ? 'caption' : 'detail'}>
           {jobs.length > 0 ? summary : t('calendar.empty')}
         </DetailText>
       </View>

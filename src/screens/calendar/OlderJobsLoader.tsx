@@ -4,7 +4,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, Banner } from '../../components';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useAppDispatch } from '../../store/hooks';
 import { pastJobLoaded } from '../../store/recordsReducer';
 import { sizes, spacing, useThemeTokens } from '../../theme';
@@ -21,7 +20,6 @@ export const OlderJobsLoader = ({
   const { t } = useTranslation();
   const { colors } = useThemeTokens();
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
   const { data, error, isFetching, refetch } = useApiQuery('/jobs', {
     query: { from: weekStart, to: addDays(weekStart, DAYS_PER_WEEK - 1) },
   });
@@ -48,7 +46,6 @@ export const OlderJobsLoader = ({
         tone="neutral"
         icon="cloud-alert-outline"
         title={t('calendar.olderJobsMissing')}
-        message={getErrorMessage(error)}
         action={{ label: t('common.retry'), onPress: refetch }}
       />
     </View>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Dimensions, Text } from 'react-native';
 
 import { buildJob, getMondayInstant } from '../../../test/factories';
 import { renderWithStore } from '../../../test/render';
@@ -10,6 +10,7 @@ import { HomeScreen } from './HomeScreen';
 const DOUBLE_TAP_INTERVAL_MS = 250;
 
 beforeAll(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
 
 const advanceTime = milliseconds =>
   act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -72,4 +73,14 @@ test('jobs left open are counted, and one that crosses midnight only once', asyn
   ]);
 
   expect(screen.getByText(/2 earlier jobs are still open.*Jun 3/)).toBeTruthy();
+});
+
+test('a narrow phone shows the plan badge', async () => {
+  jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 1 });
+
+  await openHome([]);
+
+  expect(screen.getByRole('button', { name: 'Your plan: Pro' })).toBeTruthy();
 });

@@ -86,8 +86,8 @@ export const JobHeroCard = ({
         </AppText>
         <DetailText variant="bodyStrong" color="onGradient">
           {joinDetails([
-            job.serviceName,
             job.clientName,
+            job.serviceName,
             formatTime(job.start),
           ])}
         </DetailText>

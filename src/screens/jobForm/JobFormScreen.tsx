@@ -36,7 +36,7 @@ const JobFormContent = ({ navigation, route }: RootScreenProps<'JobForm'>) => {
   const jobForm = useJobForm(route.params ?? {});
   const { form, values, changeValues, job } = jobForm;
   const scheduleCheck = useScheduleCheck(jobForm);
-  const { saveJob, isSaving, error, clearError, canNotifyClient } =
+  const { saveJob, isSaving, error, clearError, canNotifyClient, isComplete } =
     useSaveJob(jobForm);
   const hasConflict = scheduleCheck.conflicts.length > 0;
   const isOverLimit = error?.code === 'plan_limit_reached';
@@ -67,6 +67,10 @@ const JobFormContent = ({ navigation, route }: RootScreenProps<'JobForm'>) => {
           <ErrorBanner
             message={error && !isOverLimit ? getErrorMessage(error) : null}
           />
+          {/* The marked fields may be scrolled out of view. */}
+          {form.formState.isSubmitted && !isComplete && (
+            <ErrorBanner message={t('jobForm.incomplete')} />
+          )}
           <Button
             label={t(hasConflict ? 'jobForm.saveAnyway' : 'jobForm.save')}
             isLoading={isSaving}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { showToast } from '../../components';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
@@ -94,10 +93,6 @@ export const useSaveJob = (jobForm: JobForm) => {
     setIsSaving(false);
     if (result?.status === 'refused') {
       showRefusal(result.error);
-    } else {
-      // The marked fields may be scrolled out of view, or behind the keyboard.
-      Keyboard.dismiss();
-      showToast(t('jobForm.toast.incomplete'), { tone: 'error' });
     }
     return result;
   };
@@ -108,5 +103,6 @@ export const useSaveJob = (jobForm: JobForm) => {
     error,
     clearError,
     canNotifyClient,
+    isComplete: Boolean(placement && (job || (client && service))),
   };
 };

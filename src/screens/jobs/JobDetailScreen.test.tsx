@@ -65,3 +65,10 @@ test('a payment above the price names its tip', async () => {
 
   expect(screen.getByText('Includes a $20.00 tip')).toBeTruthy();
 });
+
+test('a canceled job is not labeled Unpaid', async () => {
+  await openJob(buildJob({ status: 'canceled' }));
+
+  expect(screen.getByText('Canceled')).toBeTruthy();
+  expect(screen.queryByText('Unpaid')).toBeNull();
+});

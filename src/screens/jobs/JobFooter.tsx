@@ -39,12 +39,10 @@ export const JobFooter = ({
     onPress: () => progress.completeJob(job),
   };
   const restore: ButtonProps = {
-    icon: 'restore',
     label: t('day.action.restore'),
     onPress: () => progress.restoreJob(job),
   };
   const bookAgain: ButtonProps = {
-    icon: 'calendar-plus-outline',
     label: t('day.action.bookAgain'),
     onPress: () => navigate('JobForm', { templateJobId: job.id }),
   };

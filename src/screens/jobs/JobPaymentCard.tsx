@@ -64,6 +64,8 @@ export const JobPaymentCard = ({ job }: { job: Job }) => {
       jobId === job.id && ['pending', 'succeeded', 'refunded'].includes(status),
   );
   const isPartlyPaid = isChargeable(job) && job.paidCents > 0;
+  const isCanceledUnpaid =
+    job.status === 'canceled' && job.paymentState === 'unpaid';
 
   return (
     <ListCard>
@@ -78,7 +80,7 @@ export const JobPaymentCard = ({ job }: { job: Job }) => {
               })
             : null
         }
-        trailing={<JobPaymentBadge job={job} />}
+        trailing={!isCanceledUnpaid && <JobPaymentBadge job={job} />}
       />
       {(job.addOns.length > 0 || job.taxCents > 0) && (
         <View style={styles.lineItems}>
