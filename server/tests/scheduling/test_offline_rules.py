@@ -17,7 +17,7 @@ def parametrize_cases(rule_name):
 
 
 @parametrize_cases("lateBy")
-def test_late_by(case):
+def test_lateness_matches_the_shared_case(case):
     late_by_min = calculate_late_by_min(
         datetime.fromisoformat(case["previousEnd"]),
         case["bufferMin"],
@@ -29,14 +29,14 @@ def test_late_by(case):
 
 
 @parametrize_cases("leaveBy")
-def test_leave_by(case):
+def test_leave_by_matches_the_shared_case(case):
     leave_by = calculate_leave_by(datetime.fromisoformat(case["start"]), case["travelMin"])
 
     assert leave_by == datetime.fromisoformat(case["expected"])
 
 
 @parametrize_cases("estimatedTravel")
-def test_estimated_travel(case):
+def test_estimate_matches_the_shared_case(case):
     travel = TravelTimes(StraightLinePlanner(), travel_factor=1.5)
 
     minutes = travel.get_minutes(
