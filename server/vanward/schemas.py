@@ -3,7 +3,15 @@
 from datetime import UTC, date, datetime
 from typing import Annotated, Any, Generic, Self, TypeVar
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 2000
@@ -61,12 +69,15 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def collapse_whitespace(value: object) -> object:
+    return " ".join(value.split()) if isinstance(value, str) else value
+
+
 Id = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 Name = Annotated[
     str,
-    StringConstraints(
-        strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH, pattern=TEXT_PATTERN
-    ),
+    StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH, pattern=TEXT_PATTERN),
+    BeforeValidator(collapse_whitespace),
 ]
 ShortText = Annotated[
     str,

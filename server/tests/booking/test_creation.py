@@ -27,6 +27,12 @@ def test_a_booking_creates_a_client_and_a_job(owner, visitor, route_planner):
     assert [client["id"] for client in list_clients(owner)] == [job["clientId"]]
 
 
+def test_whitespace_in_the_name_is_collapsed(owner, visitor):
+    job = owner.get_job(visitor.book(name=" Martín  Sosa\n"))
+
+    assert job["clientName"] == "Martín Sosa"
+
+
 def test_a_booking_updates_the_drive_to_the_next_job(owner, visitor, route_planner):
     next_job = owner.create_job("14:00", address=build_address(5))
     route_planner.set_minutes(build_address(1), build_address(5), 12)
