@@ -1,6 +1,7 @@
 """The booking page, and the manage page, which is also the confirmation."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
+from enum import StrEnum
 from typing import Annotated
 
 from babel.numbers import get_currency_precision
@@ -16,7 +17,7 @@ from vanward.businesses.tenancy import select_owned
 from vanward.catalog.models import Service
 from vanward.i18n.formatting import Formatter
 from vanward.i18n.translation import load_catalog
-from vanward.jobs.models import JobStatus
+from vanward.jobs.models import Job, JobStatus, PaymentState
 from vanward.messaging.client_notifications import get_job_contact, list_job_recipients
 from vanward.messaging.job_messages import JobEvent, build_manage_url
 from vanward.schemas import Id, ShortText
@@ -24,7 +25,47 @@ from vanward.web.dependencies import Context, DatabaseSession
 from vanward.web.pages import negotiate_language, render_page
 from vanward.web.routing import create_router
 
+# How long a job that is under way can run past its end time.
+MAX_OVERRUN = timedelta(hours=4)
+
 router = create_router("booking")
+
+
+class BookingStage(StrEnum):
+    """Each value is a key prefix in the "manage" catalog."""
+
+    BOOKED = "booked"
+    ON_THE_WAY = "onTheWay"
+    STARTED = "started"
+    OVER = "over"
+    CANCELED = "canceled"
+
+
+STAGE_BY_STATUS = {
+    JobStatus.SCHEDULED: BookingStage.BOOKED,
+    JobStatus.EN_ROUTE: BookingStage.ON_THE_WAY,
+    JobStatus.IN_PROGRESS: BookingStage.STARTED,
+    JobStatus.COMPLETED: BookingStage.OVER,
+    JobStatus.CANCELED: BookingStage.CANCELED,
+}
+
+
+def get_booking_stage(job: Job, now: datetime) -> BookingStage:
+    """A job also ends by the clock, since an owner may never mark it as completed."""
+    stage = STAGE_BY_STATUS[job.status]
+    is_under_way = stage in (BookingStage.ON_THE_WAY, BookingStage.STARTED)
+    end = job.end + MAX_OVERRUN if is_under_way else job.end
+    return BookingStage.OVER if end <= now and stage is not BookingStage.CANCELED else stage
+
+
+def get_price_key(job: Job, stage: BookingStage) -> str | None:
+    """Return the key of the text that states the price, or None for a canceled job."""
+    if stage is BookingStage.CANCELED:
+        return None
+    if job.payment_state is PaymentState.PAID:
+        return "manage.price.paid"
+    name = "total" if stage is BookingStage.OVER else "due"
+    return f"manage.price.{name}WithTax" if job.tax_cents else f"manage.price.{name}"
 
 
 def build_script_data(request: Request, business: Business, now: datetime) -> dict[str, object]:
@@ -81,6 +122,7 @@ def show_manage_page(
 ) -> Response:
     business, job = get_booking(session, token)
     now = context.clock()
+    stage = get_booking_stage(job, now)
     contact = get_job_contact(session, business, job)
     recipients = list_job_recipients(session, context, contact, JobEvent.BOOKED)
     return render_page(
@@ -91,7 +133,8 @@ def show_manage_page(
         service=job.service_description,
         last_event=last_event,
         channel=recipients[0].channel if recipients else None,
-        is_over=job.status is JobStatus.COMPLETED or job.end <= now,
+        stage=stage,
+        price_key=get_price_key(job, stage),
         is_changeable=is_changeable(business, job, now),
         change_deadline=get_change_deadline(business, job),
         can_book_again=business.is_accepting_bookings,

@@ -51,7 +51,8 @@ class Formatter:
         return dates.format_time(instant, "short", self.zone, self.locale).translate(PLAIN_SPACES)
 
     def format_time_range(self, start: datetime, end: datetime) -> str:
-        return f"{self.format_time(start)} – {self.format_time(end)}"
+        """For HTML: no-break spaces keep each time on one line with its AM or PM."""
+        return " – ".join(self.format_time(time).replace(" ", "\u00a0") for time in (start, end))
 
     def format_zone_name(self) -> str:
         """Return a name that holds all year, such as "Eastern Time"."""

@@ -1,5 +1,5 @@
-{# The outcome at the top of a page. `tone` is success, warning, error or neutral. #}
-{% macro result(icon_name, title, message, tone='neutral') %}
+{# The outcome at the top of a page. `tone` is primary, success, warning, error or neutral. #}
+{% macro result(icon_name, title, message, tone='primary') %}
 <section class="result tone-{{ tone }}">
   <span class="result-mark">{{ icon(icon_name) }}</span>
   <h1>{{ title }}</h1>

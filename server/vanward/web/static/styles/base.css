@@ -16,6 +16,8 @@
   --on-primary: #fff;
   --primary-tint: #e8f0fe;
   --warning: #9a4a00;
+  --warning-fill: #f58a1f;
+  --on-warning-fill: #17202c;
   --warning-tint: #fff1e0;
   --success: #16753c;
   --success-tint: #e4f5ea;
@@ -37,6 +39,7 @@
     --on-primary: #06213f;
     --primary-tint: #182c47;
     --warning: #ffbe78;
+    --warning-fill: #ffa94d;
     --warning-tint: #3a2913;
     --success: #5fd08a;
     --success-tint: #15301f;
@@ -172,13 +175,20 @@ button {
   border-radius: 50%;
   background: var(--primary-tint);
   color: var(--primary);
+  font-size: 16px;
   font-weight: 700;
   object-fit: cover;
 }
 
+/* The header grows less than the content with large text, so that it leaves room for it. */
 .business-name {
-  font-size: 1.125rem;
+  font-size: min(1.125rem, 24px);
   font-weight: 700;
+  line-height: 1.25;
+}
+
+.business .secondary {
+  font-size: min(0.875rem, 20px);
 }
 
 @media (min-width: 48rem) {

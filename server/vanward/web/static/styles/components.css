@@ -1,4 +1,9 @@
 .tone-neutral {
+  --tone: var(--text-secondary);
+  --tone-tint: var(--border);
+}
+
+.tone-primary {
   --tone: var(--primary);
   --tone-tint: var(--primary-tint);
 }
@@ -125,6 +130,11 @@ main:first-child > .result {
   color: var(--surface);
   font-size: 32px;
   animation: appear 0.3s ease-out;
+}
+
+.tone-warning .result-mark {
+  background-color: var(--warning-fill);
+  color: var(--on-warning-fill);
 }
 
 @keyframes appear {

@@ -10,41 +10,35 @@
 {% endblock %}
 
 {% block content %}
-{% set is_canceled = job.status == 'canceled' %}
 {% set first_name = job.client_name.split() | first %}
 {% set time_range = formatter.format_time_range(job.start, job.end) %}
 <section class="step" data-step="summary" data-token="{{ job.manage_token }}" data-start="{{ job.start.isoformat() }}" data-page='{{ script_data | tojson }}'>
-  {% if is_canceled %}
-  {{ result('calendar-remove-outline', t('manage.canceledTitle'), t('manage.canceledMessage'), 'error') }}
-  {% elif job.status == 'en_route' and not is_over %}
-  {{ result('van-utility', t('manage.onTheWayTitle'), t('manage.onTheWayMessage', name=first_name)) }}
-  {% elif is_over %}
-  {{ result('check', t('manage.overTitle', name=first_name), t('manage.overMessage')) }}
-  {% else %}
+  {% if stage == 'booked' %}
   {{ result(
     'calendar-check',
     t('manage.movedTitle' if last_event == 'moved' else 'manage.bookedTitle', name=first_name),
     t('manage.sent.' ~ channel if last_event and channel else 'manage.keepLink'),
     'success',
   ) }}
+  {% else %}
+  {% set icon_name, tone = {
+    'onTheWay': ('van-utility', 'primary'),
+    'started': ('toolbox-outline', 'primary'),
+    'over': ('check', 'primary'),
+    'canceled': ('calendar-remove-outline', 'error'),
+  }[stage] %}
+  {{ result(icon_name, t('manage.' ~ stage ~ 'Title', name=first_name), t('manage.' ~ stage ~ 'Message', name=first_name), tone) }}
   {% endif %}
 
   <div class="card rows">
     {{ row('calendar-blank-outline', formatter.format_day(job.start), time_range ~ ' · ' ~ formatter.format_zone_name()) }}
-    {% if is_canceled %}
-    {{ row('toolbox-outline', service, none) }}
-    {% else %}
-    {% set price_key = 'paid' if job.payment_state == 'paid' else 'dueWithTax' if job.tax_cents else 'due' %}
-    {{ row('toolbox-outline', service, t('manage.price.' ~ price_key, total=formatter.format_price(job.total_cents))) }}
-    {% endif %}
+    {{ row('toolbox-outline', service, price_key and t(price_key, total=formatter.format_price(job.total_cents))) }}
     {{ row('map-marker-outline', [job.address.text, job.address.unit] | select | join(', '), job.address.locality) }}
   </div>
 
-  {% if is_canceled or is_over %}
-  {% if can_book_again %}
+  {% if stage in ('canceled', 'over') and can_book_again %}
   <a class="button" href="/b/{{ business.slug }}">{{ icon('calendar-plus') }}{{ t('manage.bookAgain') }}</a>
-  {% endif %}
-  {% else %}
+  {% elif stage == 'booked' %}
   <a class="button" href="/m/{{ job.manage_token }}/calendar.ics">{{ icon('calendar-plus') }}{{ t('notification.addToCalendar') }}</a>
   {% if is_changeable %}
   <div class="button-row">
