@@ -114,6 +114,35 @@ test('a retry after a lost reply books once', async ({ owner, page }) => {
   expect(await listJobs(owner)).toHaveLength(1);
 });
 
+test('an e-mail address clears the request for a contact detail', async ({
+  owner,
+  page,
+}) => {
+  const { booking } = await openSlots(page, owner);
+  const error = page.getByText('Enter a mobile number or an e-mail address');
+  await booking.chooseTime('2:00');
+  await booking.press('Confirm booking');
+  await expect(error).toBeVisible();
+
+  await booking.getField('E-mail').fill('priya@example.com');
+
+  await expect(error).toBeHidden();
+});
+
+test('a failed slot list is visible on a small phone, and can be retried', async ({
+  owner,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.route('**/slots?*', route => route.abort(), { times: 1 });
+  const { booking } = await openSlots(page, owner);
+
+  await expect(page.locator('.empty-state')).toBeInViewport({ ratio: 0.75 });
+  await booking.press('Try again');
+
+  await expect(booking.getChoice('Tuesday')).toBeChecked();
+});
+
 test('the page opens on the first free day, weeks ahead, and marks full days', async ({
   owner,
   page,

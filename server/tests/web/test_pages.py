@@ -4,6 +4,8 @@ import re
 
 import pytest
 from PIL import Image
+from sqlalchemy import event
+from sqlalchemy.exc import OperationalError
 
 from tests.support.owner import read_json
 
@@ -20,6 +22,18 @@ def test_a_browser_gets_a_not_found_page(api):
 
     assert response.status_code == 404
     assert "This link doesn&#39;t work" in response.text
+
+
+def test_a_browser_gets_a_retry_page_while_the_database_is_unreachable(api, context):
+    @event.listens_for(context.engine, "before_cursor_execute")
+    def fail_statement(*_):
+        raise OperationalError("SELECT", None, ConnectionError())
+
+    response = api.get("/b/shine-on", headers=BROWSER_HEADERS)
+    event.remove(context.engine, "before_cursor_execute", fail_statement)
+
+    assert response.status_code == 503
+    assert "Try again</a>" in response.text
 
 
 def test_an_api_client_gets_a_typed_refusal(api):

@@ -2,5 +2,5 @@
 {% from 'components.html' import result %}
 {% block title %}{{ t('page.notFoundTitle') }}{% endblock %}
 {% block content %}
-{{ result('link-variant-off', t('page.notFoundTitle'), t('page.notFoundMessage')) }}
+{{ result('link-variant-off', t('page.notFoundTitle'), t('page.notFoundMessage'), 'neutral') }}
 {% endblock %}

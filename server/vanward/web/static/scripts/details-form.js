@@ -71,6 +71,10 @@ export class DetailsForm {
       if (INPUT_IDS.includes(target.name)) {
         setFieldError(target, '');
       }
+      if (target.name === 'email' && !draft.fields.phone?.trim()) {
+        // The error of an empty phone field asks for either contact detail.
+        setFieldError(getElement('phone'), '');
+      }
       if (target.name) {
         const isCheckbox = target.type === 'checkbox';
         const value = isCheckbox ? target.checked : target.value;

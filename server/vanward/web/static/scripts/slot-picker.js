@@ -14,7 +14,14 @@ import {
 const DAY_MS = 24 * 60 * 60 * 1000;
 const WEEK_LENGTH = 7;
 const INITIAL_DAY_COUNT = 4 * WEEK_LENGTH;
-const SKELETON_COUNT = 9;
+const SKELETON_COUNT = 12;
+/** The icon and the button's text key of a message, by its reason. */
+const MESSAGE_STYLES = {
+  noTimes: { iconName: 'calendar' },
+  noTimesThisWeek: { iconName: 'calendar', actionKey: 'showNextFreeDay' },
+  outside_service_area: { iconName: 'address' },
+};
+const FAILURE_STYLE = { iconName: 'alert', actionKey: 'retry' };
 export const LONG_DAY = { weekday: 'long', month: 'long', day: 'numeric' };
 
 function addDays(day, count) {
@@ -24,6 +31,10 @@ function addDays(day, count) {
 function getWeekStart(day) {
   const offset = (Date.parse(day) - Date.parse(page.firstDay)) / DAY_MS;
   return addDays(day, -(offset % WEEK_LENGTH));
+}
+
+function createIcon(name) {
+  return getElement(`${name}-icon`).content.cloneNode(true);
 }
 
 function createChoice(attributes, ...children) {
@@ -86,7 +97,6 @@ export class SlotPicker {
     } catch (error) {
       if (requestNumber === this.requestCount) {
         this.list = null;
-        this.renderWeek();
         this.renderMessage(getErrorText(error), error.code);
         getElement('confirm-time').disabled = true;
       }
@@ -175,6 +185,7 @@ export class SlotPicker {
   renderWeek() {
     const days = this.listWeekDays();
     const months = new Set(days.map(day => formatDay(day, { month: 'long' })));
+    getElement('week').hidden = false;
     getElement('month').textContent = [...months].join(' – ');
     getElement('previous-week').ariaDisabled = days[0] <= page.firstDay;
     getElement('next-week').ariaDisabled = days.at(-1) >= page.lastDay;
@@ -208,7 +219,7 @@ export class SlotPicker {
     }
     const recommended = slots.filter(slot => slot.isRecommended);
     const others = slots.filter(slot => !slot.isRecommended);
-    const icon = getElement('recommended-icon').content.cloneNode(true);
+    const icon = createIcon('recommended');
     const othersKey = recommended.length ? 'otherTimes' : 'freeTimes';
     getElement('times').replaceChildren(
       ...this.createTimes(recommended, 'recommendedTimes', icon),
@@ -240,22 +251,28 @@ export class SlotPicker {
 
   /** Shows `text` in place of the times, with the action that suits `reason`. */
   renderMessage(text, reason) {
+    const { iconName, actionKey } = MESSAGE_STYLES[reason] ?? FAILURE_STYLE;
     const message = createElement(
       'div',
       { class: 'card stack empty-state' },
-      getElement('empty-state-icon').content.cloneNode(true),
+      createElement(
+        'span',
+        { class: 'empty-state-icon' },
+        createIcon(iconName),
+      ),
       createElement('p', {}, text),
     );
-    if (!['noTimes', 'outside_service_area'].includes(reason)) {
-      const key = reason === 'noTimesThisWeek' ? 'showNextFreeDay' : 'retry';
+    if (actionKey) {
       const attributes = { class: 'button button-tonal', type: 'button' };
-      const button = createElement('button', attributes, translate(key));
+      const button = createElement('button', attributes, translate(actionKey));
       button.onclick = () => {
         this.lastLoadedDay = page.lastDay;
         this.load(this.start);
       };
       message.append(button);
     }
+    // A week with no day to choose would push the message off a small screen.
+    getElement('week').hidden = !this.list?.items.length;
     getElement('times').replaceChildren(message);
     getElement('slot-status').textContent = text;
   }

@@ -44,6 +44,12 @@ noscript:empty {
   text-align: left;
 }
 
+@media (hover: hover) {
+  .service:hover {
+    box-shadow: 0 0 0 2px var(--primary);
+  }
+}
+
 .service > .icon {
   color: var(--text-secondary);
 }

@@ -69,6 +69,16 @@
   text-decoration: none;
 }
 
+@media (hover: hover) {
+  .button:not(:disabled):hover {
+    filter: brightness(0.95);
+  }
+
+  .text-button:hover {
+    text-decoration: underline;
+  }
+}
+
 button:enabled:active,
 a:active {
   opacity: 0.7;
@@ -82,6 +92,11 @@ a:active {
   padding: 12px var(--gutter) max(16px, env(safe-area-inset-bottom));
   border-top: 1px solid var(--border);
   background: var(--surface);
+}
+
+/* Until it can be used, it does not cover the choices that enable it. */
+.action-bar:has(> :disabled) {
+  position: static;
 }
 
 @media (min-width: 32rem) {
@@ -151,7 +166,27 @@ a:active {
   flex: none;
   width: 24px;
   height: 24px;
-  accent-color: var(--primary);
+  border: 2px solid var(--text-secondary);
+  border-radius: 6px;
+  appearance: none;
+  cursor: inherit;
+}
+
+.checkbox input:checked {
+  border-color: var(--primary);
+  background: var(--primary);
+}
+
+/* The check mark: two sides of a rotated box. */
+.checkbox input:checked::before {
+  content: '';
+  display: block;
+  width: 5px;
+  height: 10px;
+  margin: 2px auto 0;
+  border: solid var(--on-primary);
+  border-width: 0 2px 2px 0;
+  rotate: 45deg;
 }
 
 dialog {

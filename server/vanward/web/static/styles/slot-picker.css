@@ -26,10 +26,11 @@
   cursor: default;
 }
 
+/* With large text, the week wraps onto a second row. */
 .days {
   display: grid;
-  grid-template-columns: repeat(7, minmax(0, 1fr));
-  min-height: 4rem;
+  grid-template-columns: repeat(auto-fit, minmax(2.5rem, 1fr));
+  grid-auto-rows: 4rem;
   margin-bottom: 4px;
 }
 
@@ -99,6 +100,10 @@
   font-weight: 400;
 }
 
+.choice:has(:disabled) > :not(input, .day-state) {
+  opacity: 0.6;
+}
+
 .choice .day-state {
   position: absolute;
   inset: auto 0 -4px;
@@ -108,6 +113,13 @@
 
 .choice input:disabled {
   cursor: default;
+}
+
+@media (hover: hover) {
+  .choice:has(:enabled):hover {
+    border-color: var(--primary);
+    background: var(--primary-tint);
+  }
 }
 
 .choice:has(:enabled:active) {
@@ -142,6 +154,10 @@
   padding-block: 24px;
   text-align: center;
   text-wrap: balance;
+}
+
+.step:has(.empty-state) .action-bar {
+  display: none;
 }
 
 .empty-state-icon {

@@ -2,5 +2,5 @@
 {% from 'components.html' import result %}
 {% block title %}{{ t('booking.closedTitle') }}{% endblock %}
 {% block content %}
-{{ result('calendar-remove-outline', t('booking.closedTitle'), t('booking.closedMessage', business=business.name)) }}
+{{ result('calendar-remove-outline', t('booking.closedTitle'), t('booking.closedMessage', business=business.name), 'neutral') }}
 {% endblock %}

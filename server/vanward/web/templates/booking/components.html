@@ -36,16 +36,20 @@
 {% macro slot_picker() %}
 <div role="alert"><p class="notice tone-warning" id="slot-notice"></p></div>
 <div class="stack" id="slot-picker">
-  <div class="week-header">
-    <h2 id="month"></h2>
-    <button class="icon-button" id="previous-week" type="button" aria-label="{{ t('booking.previousWeek') }}">{{ icon('chevron-left') }}</button>
-    <button class="icon-button" id="next-week" type="button" aria-label="{{ t('booking.nextWeek') }}">{{ icon('chevron-right') }}</button>
+  <div class="stack" id="week">
+    <div class="week-header">
+      <h2 id="month"></h2>
+      <button class="icon-button" id="previous-week" type="button" aria-label="{{ t('booking.previousWeek') }}">{{ icon('chevron-left') }}</button>
+      <button class="icon-button" id="next-week" type="button" aria-label="{{ t('booking.nextWeek') }}">{{ icon('chevron-right') }}</button>
+    </div>
+    <div class="days" id="days" role="radiogroup" aria-label="{{ t('booking.dayGroup') }}"></div>
   </div>
-  <div class="days" id="days" role="radiogroup" aria-label="{{ t('booking.dayGroup') }}"></div>
   <div class="stack" id="times"></div>
   <p class="visually-hidden" id="slot-status" role="status"></p>
 </div>
-<template id="empty-state-icon"><span class="empty-state-icon">{{ icon('calendar-remove-outline') }}</span></template>
+<template id="calendar-icon">{{ icon('calendar-remove-outline') }}</template>
+<template id="address-icon">{{ icon('map-marker-outline') }}</template>
+<template id="alert-icon">{{ icon('alert-circle-outline') }}</template>
 <template id="recommended-icon">{{ icon('star-four-points') }}</template>
 <div class="action-bar">
   <button class="button" id="confirm-time" type="button" disabled>{{ t('booking.pickTime') }}</button>
