@@ -84,6 +84,25 @@ test('days off over a job list it and cancel nothing', async ({
   });
 });
 
+test('days off are removed after a confirmation', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  await owner.api.put('/availability', {
+    ...(await getAvailability(owner)),
+    daysOff: ['2027-01-14', '2027-01-15'],
+  });
+  await openSetting(phone, owner, 'Availability');
+
+  await phone.press('Days off');
+  await phone.press('Remove Thu');
+  await phone.press('Remove days off');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await getAvailability(owner)).daysOff).toEqual([]);
+});
+
 test('a taken link name is explained, and a free one is shared', async ({
   owner,
   phone,
@@ -106,7 +125,7 @@ test('a taken link name is explained, and a free one is shared', async ({
   expect(JSON.stringify(externalActions)).toContain(`/b/${freeSlug}`);
 });
 
-test('the booking switch saves online and is disabled offline', async ({
+test('the booking link can be paused online, and only read offline', async ({
   owner,
   phone,
   page,
@@ -120,4 +139,7 @@ test('the booking switch saves online and is disabled offline', async ({
 
   await expect(phone.getText('Needs connection')).toBeVisible();
   await expect(bookingSwitch).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Share' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Link name' })).toBeHidden();
+  await expect(phone.getText('/b/shine-on')).toBeVisible();
 });

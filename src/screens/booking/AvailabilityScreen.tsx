@@ -48,6 +48,11 @@ export const AvailabilityScreen = ({
     initialHours: Hours[];
   } | null>(null);
 
+  const editDay = (weekday: number, initialHours: Hours[]) => {
+    editor.clearError();
+    setEditedDay({ weekday, initialHours });
+  };
+
   const toggleDay = (weekday: number, isOpen: boolean) => {
     const dayHours = isOpen ? suggestDayHours(weekly, weekday) : [];
     editor.save({ weekly: setDayHours(weekly, [weekday], dayHours) });
@@ -84,10 +89,8 @@ export const AvailabilityScreen = ({
               dayHours={dayHours}
               isDisabled={!isOnline}
               onToggle={isOpen => toggleDay(weekday, isOpen)}
-              onEdit={() => setEditedDay({ weekday, initialHours: dayHours })}
-              onAddWindow={() =>
-                setEditedDay({ weekday, initialHours: appendWindow(dayHours) })
-              }
+              onEdit={() => editDay(weekday, dayHours)}
+              onAddWindow={() => editDay(weekday, appendWindow(dayHours))}
             />
           );
         })}
@@ -105,7 +108,7 @@ export const AvailabilityScreen = ({
             key={name}
             name={name}
             editor={editor}
-            isDisabled={!isOnline}
+            isReadOnly={!isOnline}
           />
         ))}
       </ListCard>

@@ -33,17 +33,21 @@ import { LinkNameSheet } from './LinkNameSheet';
 const MAX_QR_SIZE = 260;
 const QR_WIDTH_RATIO = 0.66;
 
-/** Names what still keeps clients from booking, if anything. */
-const MissingSetupBanner = () => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+type MissingSetup = 'noService' | 'noHours';
+
+/** Returns what still keeps clients from booking, if anything. */
+const useMissingSetup = (): MissingSetup | null => {
   const hasService = useServices().some(service => service.active);
   const hasHours = useAvailability().weekly.length > 0;
-  if (hasService && hasHours) {
-    return null;
+  if (!hasService) {
+    return 'noService';
   }
+  return hasHours ? null : 'noHours';
+};
 
-  const missing = hasService ? 'noHours' : 'noService';
+const MissingSetupBanner = ({ missing }: { missing: MissingSetup }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Banner
       tone="travel"
@@ -51,7 +55,9 @@ const MissingSetupBanner = () => {
       action={{
         label: t(`bookingLink.${missing}Action`),
         onPress: () =>
-          navigation.navigate(hasService ? 'Availability' : 'ServiceForm'),
+          navigation.navigate(
+            missing === 'noHours' ? 'Availability' : 'ServiceForm',
+          ),
       }}
     />
   );
@@ -88,6 +94,7 @@ const LinkContent = ({ url, slug }: { url: string; slug: string }) => {
   const { width } = useWindowDimensions();
   const business = useBusiness();
   const isOnline = useIsOnline();
+  const missingSetup = useMissingSetup();
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
@@ -112,8 +119,8 @@ const LinkContent = ({ url, slug }: { url: string; slug: string }) => {
       }
     >
       {!isOnline && <NeedsConnectionBanner />}
-      <MissingSetupBanner />
-      <BookingSwitchCard isDisabled={!isOnline} />
+      {missingSetup && <MissingSetupBanner missing={missingSetup} />}
+      <BookingSwitchCard isReady={!missingSetup} isDisabled={!isOnline} />
       <Card style={styles.code}>
         <QrCode
           value={url}
@@ -132,9 +139,11 @@ const LinkContent = ({ url, slug }: { url: string; slug: string }) => {
           icon="link-variant"
           title={t('bookingLink.linkName')}
           subtitle={url.replace(/^https?:\/\//, '')}
-          trailing={<Icon name="pencil-outline" color="textSecondary" />}
-          isDisabled={!isOnline}
-          onPress={() => setIsRenaming(true)}
+          // Not `isDisabled`, which would dim the link that the owner may want to read out.
+          trailing={
+            isOnline && <Icon name="pencil-outline" color="textSecondary" />
+          }
+          onPress={isOnline ? () => setIsRenaming(true) : undefined}
         />
       </ListCard>
       {isRenaming && (

@@ -34,14 +34,14 @@ export const RULE_NAMES = Object.keys(RULES) as RuleName[];
 interface BookingRuleRowProps {
   name: RuleName;
   editor: AvailabilityEditor;
-  isDisabled: boolean;
+  isReadOnly: boolean;
 }
 
 /** One numeric setting of the availability, chosen in a sheet. */
 export const BookingRuleRow = ({
   name,
   editor,
-  isDisabled,
+  isReadOnly,
 }: BookingRuleRowProps) => {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
@@ -71,8 +71,7 @@ export const BookingRuleRow = ({
         icon={RULES[name].icon}
         title={t(`availability.${name}.title`)}
         subtitle={describeValue(value)}
-        isDisabled={isDisabled}
-        onPress={() => setIsOpen(true)}
+        onPress={isReadOnly ? undefined : () => setIsOpen(true)}
       />
       <ChoiceSheet
         isOpen={isOpen}

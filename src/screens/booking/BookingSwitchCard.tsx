@@ -6,7 +6,22 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useBusiness } from '../../hooks/useRecords';
 
-export const BookingSwitchCard = ({ isDisabled }: { isDisabled: boolean }) => {
+const STATE_STYLES = {
+  on: { icon: 'check-circle-outline', tone: 'success' },
+  notReady: { icon: 'clock-outline', tone: 'travel' },
+  off: { icon: 'pause-circle-outline', tone: 'neutral' },
+} as const;
+
+interface BookingSwitchCardProps {
+  /** Whether the business has a service and hours to book. */
+  isReady: boolean;
+  isDisabled: boolean;
+}
+
+export const BookingSwitchCard = ({
+  isReady,
+  isDisabled,
+}: BookingSwitchCardProps) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const business = useBusiness();
@@ -15,6 +30,8 @@ export const BookingSwitchCard = ({ isDisabled }: { isDisabled: boolean }) => {
     api.patch('/business', { body: { bookingEnabled } }),
   );
   const isOn = mutation.isPending ? requestedValue : business.bookingEnabled;
+  const onState = isReady ? 'on' : 'notReady';
+  const state = isOn ? onState : 'off';
 
   const changeValue = (value: boolean) => {
     if (!mutation.isPending) {
@@ -27,10 +44,9 @@ export const BookingSwitchCard = ({ isDisabled }: { isDisabled: boolean }) => {
     <>
       <ListCard>
         <ListRow
-          icon={isOn ? 'check-circle-outline' : 'pause-circle-outline'}
-          tone={isOn ? 'success' : 'neutral'}
-          title={t(isOn ? 'bookingLink.onTitle' : 'bookingLink.offTitle')}
-          subtitle={t(isOn ? 'bookingLink.onHint' : 'bookingLink.offHint')}
+          {...STATE_STYLES[state]}
+          title={t(`bookingLink.${state}Title`)}
+          subtitle={t(`bookingLink.${state}Hint`)}
           trailing={
             <Switch
               label={t('bookingLink.onTitle')}

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
+  ConfirmationSheet,
   EmptyState,
-  ErrorBanner,
   IconButton,
   ListRow,
   NeedsConnectionBanner,
@@ -23,6 +23,7 @@ import {
   formatRange,
   listUpcomingRanges,
   removeRange,
+  type DateRange,
 } from './daysOff';
 import { DaysOffSheet } from './DaysOffSheet';
 import { JobsOnDaysOff } from './JobsOnDaysOff';
@@ -37,10 +38,23 @@ export const DaysOffScreen = ({ navigation }: RootScreenProps<'DaysOff'>) => {
   const { daysOff } = editor.availability;
   const ranges = listUpcomingRanges(daysOff, useToday());
   const [isAdding, setIsAdding] = useState(false);
+  const [rangeToRemove, setRangeToRemove] = useState<DateRange | null>(null);
+
+  const closeSheets = () => {
+    setIsAdding(false);
+    setRangeToRemove(null);
+    editor.clearError();
+  };
 
   const openJob = (jobId: string) => {
-    setIsAdding(false);
+    closeSheets();
     navigation.navigate('JobDetail', { jobId });
+  };
+
+  const confirmRemoval = async (range: DateRange) => {
+    if (await editor.save({ daysOff: removeRange(daysOff, range) })) {
+      closeSheets();
+    }
   };
 
   return (
@@ -48,15 +62,12 @@ export const DaysOffScreen = ({ navigation }: RootScreenProps<'DaysOff'>) => {
       header={<ScreenHeader title={t('daysOff.title')} />}
       onRefresh={refresh}
       footer={
-        <>
-          {!isAdding && <ErrorBanner message={editor.errorMessage} />}
-          <Button
-            icon="plus"
-            label={t('daysOff.add')}
-            isDisabled={!isOnline}
-            onPress={() => setIsAdding(true)}
-          />
-        </>
+        <Button
+          icon="plus"
+          label={t('daysOff.add')}
+          isDisabled={!isOnline}
+          onPress={() => setIsAdding(true)}
+        />
       }
     >
       {!isOnline && <NeedsConnectionBanner />}
@@ -85,9 +96,7 @@ export const DaysOffScreen = ({ navigation }: RootScreenProps<'DaysOff'>) => {
                   icon="trash-can-outline"
                   label={t('daysOff.remove', { dates })}
                   isDisabled={!isOnline}
-                  onPress={() =>
-                    editor.save({ daysOff: removeRange(daysOff, range) })
-                  }
+                  onPress={() => setRangeToRemove(range)}
                 />
               }
             />
@@ -98,8 +107,25 @@ export const DaysOffScreen = ({ navigation }: RootScreenProps<'DaysOff'>) => {
       {isAdding && (
         <DaysOffSheet
           editor={editor}
-          onClose={() => setIsAdding(false)}
+          onClose={closeSheets}
           onOpenJob={openJob}
+        />
+      )}
+      {rangeToRemove && (
+        <ConfirmationSheet
+          isOpen
+          isDestructive
+          title={t('daysOff.removeTitle')}
+          message={t('daysOff.removeMessage', {
+            dates: formatRange(rangeToRemove, date =>
+              formatDate(date, 'short'),
+            ),
+          })}
+          confirmLabel={t('daysOff.removeAction')}
+          isLoading={editor.isSaving}
+          error={editor.errorMessage}
+          onConfirm={() => confirmRemoval(rangeToRemove)}
+          onClose={closeSheets}
         />
       )}
     </Screen>

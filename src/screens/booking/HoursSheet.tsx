@@ -6,6 +6,7 @@ import {
   Button,
   Chip,
   ChipGroup,
+  Columns,
   ErrorBanner,
   FieldFrame,
   IconButton,
@@ -27,6 +28,8 @@ import {
   type Hours,
 } from './weeklyHours';
 
+const MIN_TIME_FIELD_WIDTH = 105;
+
 interface WindowFieldsProps {
   hours: Hours;
   error: ReturnType<typeof findWindowError>;
@@ -44,24 +47,24 @@ const WindowFields = ({
   return (
     <FieldFrame error={error ? t(`availability.${error}`) : undefined}>
       <View style={styles.window}>
-        <View style={styles.time}>
-          <TimeField
-            label={t('availability.from')}
-            icon={undefined}
-            value={hours.start}
-            onChange={start => onChange({ ...hours, start })}
-          />
-        </View>
-        <View style={styles.time}>
-          {/* A picker has no 24:00, so an end at midnight means the end of the day. */}
-          <TimeField
-            label={t('availability.until')}
-            icon={undefined}
-            value={hours.end === END_OF_DAY ? MIDNIGHT : hours.end}
-            onChange={end =>
-              onChange({ ...hours, end: end === MIDNIGHT ? END_OF_DAY : end })
-            }
-          />
+        <View style={styles.times}>
+          <Columns minColumnWidth={MIN_TIME_FIELD_WIDTH}>
+            <TimeField
+              label={t('availability.from')}
+              icon={undefined}
+              value={hours.start}
+              onChange={start => onChange({ ...hours, start })}
+            />
+            {/* A picker has no 24:00, so an end at midnight means the end of the day. */}
+            <TimeField
+              label={t('availability.until')}
+              icon={undefined}
+              value={hours.end === END_OF_DAY ? MIDNIGHT : hours.end}
+              onChange={end =>
+                onChange({ ...hours, end: end === MIDNIGHT ? END_OF_DAY : end })
+              }
+            />
+          </Columns>
         </View>
         {onRemove && (
           <View style={styles.remove}>
@@ -94,16 +97,18 @@ export const HoursSheet = ({
 }: HoursSheetProps) => {
   const { t } = useTranslation();
   const { firstWeekday, formatWeekday } = useFormatter();
-  const [dayHours, setHours] = useState(initialHours);
+  const isNarrow = useIsNarrow();
+  const [dayHours, setEditedHours] = useState(initialHours);
   const [copyWeekdays, setCopyWeekdays] = useState<number[]>([]);
   const errors = dayHours.map((hours, index) =>
     findWindowError(hours, dayHours.slice(0, index)),
   );
 
   const replaceWindow = (index: number, ...replacements: Hours[]) =>
-    setHours(dayHours.flatMap((old, i) => (i === index ? replacements : old)));
+    setEditedHours(
+      dayHours.flatMap((old, i) => (i === index ? replacements : old)),
+    );
 
-  const isNarrow = useIsNarrow();
   const toggleCopyWeekday = (day: number) =>
     setCopyWeekdays(
       copyWeekdays.includes(day)
@@ -137,7 +142,7 @@ export const HoursSheet = ({
           <LinkButton
             icon="plus"
             label={t('availability.addHours')}
-            onPress={() => setHours(appendWindow(dayHours))}
+            onPress={() => setEditedHours(appendWindow(dayHours))}
           />
         </View>
       )}
@@ -171,7 +176,7 @@ const styles = StyleSheet.create({
   // Two rows of three.
   narrowChip: { flexBasis: '30%' },
   window: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  time: { flex: 1 },
+  times: { flex: 1 },
   remove: { marginBottom: spacing.xs, marginHorizontal: -spacing.sm },
   add: { alignItems: 'flex-start' },
 });

@@ -57,11 +57,18 @@ export const WeekdayRow = ({
             aria-label={`${day}: ${windowTexts.join(', ')}`}
             disabled={isDisabled}
             onPress={onEdit}
-            style={[styles.windows, isDisabled && styles.disabled]}
+            style={styles.windows}
           >
             {windowTexts.map(text => (
-              <View key={text} style={styles.window}>
-                <AppText variant="label" color="primary" align="center">
+              <View
+                key={text}
+                style={[styles.window, isDisabled && styles.disabledWindow]}
+              >
+                <AppText
+                  variant="label"
+                  color={isDisabled ? 'textSecondary' : 'primary'}
+                  align="center"
+                >
                   {text}
                 </AppText>
               </View>
@@ -115,5 +122,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.primaryTint,
   },
-  disabled: { opacity: 0.6 },
+  disabledWindow: { backgroundColor: colors.background },
 }));

@@ -6,7 +6,7 @@ import { useAvailability } from '../../hooks/useRecords';
 import type { Availability } from '../../services/api/models';
 
 /** A request may omit the fields that have defaults, but a response has all of them. */
-export type CompleteAvailability = Required<Availability>;
+type CompleteAvailability = Required<Availability>;
 
 /** Shows each change at once and saves the changes in order. A refused change is reverted. */
 export const useAvailabilityEditor = () => {
@@ -33,6 +33,7 @@ export const useAvailabilityEditor = () => {
     availability,
     save,
     isSaving: mutation.isPending,
+    clearError: mutation.reset,
     errorMessage: mutation.error && getErrorMessage(mutation.error),
   };
 };
