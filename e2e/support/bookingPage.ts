@@ -5,6 +5,9 @@ import { API_URL } from './environment';
 import { generatePhone, type Owner } from './owner';
 import { getPageText } from './pageTexts';
 import { ADDRESSES, toInstant } from './sampleData';
+import { captureScreen } from './screenshots';
+
+const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 
 export const ADD_ONS = [
   { id: 'suv', name: 'SUV or truck', priceCents: 3000, durationMin: 20 },
@@ -78,6 +81,22 @@ export class BookingPage {
     await this.getField(this.getText('nameLabel')).fill('Priya Nair');
     await this.getField(this.getText('phoneLabel')).fill(phone);
     await this.chooseAddress(ADDRESSES.pocitos.text);
+  }
+
+  /** Saves every variant, and in English also `screenshots/NAME.desktop.png`. */
+  async capture(name: string, options?: { height: number }) {
+    // The pointer would otherwise hover over whatever each variant moves under it.
+    await this.page.mouse.move(0, 0);
+    await captureScreen(this.page, name, options);
+    if (this.language === 'en') {
+      const phoneViewport = this.page.viewportSize()!;
+      await this.page.setViewportSize(DESKTOP_VIEWPORT);
+      await this.page.screenshot({
+        path: `screenshots/${name}.desktop.png`,
+        animations: 'disabled',
+      });
+      await this.page.setViewportSize(phoneViewport);
+    }
   }
 
   getHeading() {
