@@ -93,6 +93,21 @@ test('one tap texts a link to a client who still owes', async ({
   ]);
 });
 
+test('Show more adds the payments after the first 20', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  for (let index = 0; index < 21; index++) {
+    await createPayment(owner, { method: 'cash', description: 'Gift card' });
+  }
+  await openEarnings(phone, owner);
+
+  await phone.press('Show more');
+
+  await expect(page.getByRole('button', { name: 'Gift card' })).toHaveCount(21);
+});
+
 test('the payments are exported as a CSV file', async ({
   owner,
   phone,

@@ -3,12 +3,17 @@ import {
   captureScreen,
   devApi,
   expect,
+  generateEmail,
   LONG_BUSINESS_NAME,
   test,
   toInstant,
 } from '../support';
 import { BROWSER_LOCALES, getPageText } from '../support/pageTexts';
-import { createPayment, setProviderAvailability } from '../support/payments';
+import {
+  confirmPayment,
+  createPayment,
+  setProviderAvailability,
+} from '../support/payments';
 
 test.beforeEach(({ owner }) => owner.enablePayouts());
 test.afterEach(() => setProviderAvailability(true));
@@ -85,6 +90,23 @@ for (const { language, locale } of BROWSER_LOCALES) {
       await devApi.put('/dev/clock', { now: expired.expiresAt });
       await page.goto(expired.url);
       await captureScreen(page, 'pay-page-expired');
+    });
+
+    test('receipt e-mail', async ({ owner, page }) => {
+      const email = generateEmail();
+      await owner.api.patch('/business', { language, taxRatePercent: 8.25 });
+      const client = await owner.createClient({ phoneE164: null, email });
+      const fields = {
+        clientId: client.id,
+        description: 'Full detail',
+        tipCents: 2700,
+      };
+      await confirmPayment(owner, await createPayment(owner, fields));
+      await expect.poll(() => devApi.listMessages(email)).toHaveLength(1);
+
+      const [receipt] = await devApi.listMessages(email);
+      await page.setContent(receipt!.html!);
+      await captureScreen(page, 'receipt-email');
     });
 
     test('payment page errors', async ({ owner, page }) => {

@@ -130,12 +130,12 @@ test('a job paid while in progress', async ({ owner, phone, page }) => {
   const client = await owner.createClient();
   const service = await owner.createService();
   const job = await owner.createJob(client, service, toInstant('08:00'));
-  await owner.createJob(client, service, toInstant('10:00', '2027-02-09'));
   await owner.api.patch(`/jobs/${job.id}`, { status: 'in_progress' });
   await phone.launch(owner);
   await openCharge(phone);
   await phone.press('Paid in cash');
   await phone.press('Record payment');
+  await owner.createJob(client, service, toInstant('10:00', '2027-02-09'));
   await phone.getText('Next visit booked').waitFor();
   await captureScreen(page, 'charge-paid-in-progress');
   await phone.press('Complete job');

@@ -34,7 +34,12 @@ export const SelectionStepper = ({
         isDisabled={!previousRange}
         onPress={() => previousRange && onSelect(previousRange)}
       />
-      <AppText variant="label" align="center" style={styles.label}>
+      <AppText
+        variant="label"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {getRangeLabel(range)}
       </AppText>
       <IconButton
