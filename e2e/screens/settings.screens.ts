@@ -93,3 +93,18 @@ test('notifications', async ({ owner, phone, page }) => {
   await expect(phone.getText('Alerts may come late.')).toBeVisible();
   await captureScreen(page, 'settings-notifications-on');
 });
+
+test('sign out with an unsent edit', async ({ owner, phone, page }) => {
+  await owner.createJob(
+    await owner.createClient(),
+    await owner.createService(),
+    toInstant('10:00'),
+  );
+  await phone.launch(owner);
+  await expect(page.getByRole('button', { name: 'On my way' })).toBeVisible();
+  await phone.setOffline(true);
+  await phone.press('On my way');
+  await phone.openTab('Settings');
+  await phone.press('Sign out');
+  await captureScreen(page, 'settings-sign-out-unsent');
+});
