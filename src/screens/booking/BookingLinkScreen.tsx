@@ -21,11 +21,8 @@ import {
 } from '../../components';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import {
-  useAvailability,
-  useBusiness,
-  useServices,
-} from '../../hooks/useRecords';
+import { useMissingBookingSetup } from '../../hooks/useMissingBookingSetup';
+import { useBusiness } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
 import { BookingSwitchCard } from './BookingSwitchCard';
 import { LinkNameSheet } from './LinkNameSheet';
@@ -33,19 +30,11 @@ import { LinkNameSheet } from './LinkNameSheet';
 const MAX_QR_SIZE = 260;
 const QR_WIDTH_RATIO = 0.66;
 
-type MissingSetup = 'noService' | 'noHours';
-
-/** Returns what still keeps clients from booking, if anything. */
-const useMissingSetup = (): MissingSetup | null => {
-  const hasService = useServices().some(service => service.active);
-  const hasHours = useAvailability().weekly.length > 0;
-  if (!hasService) {
-    return 'noService';
-  }
-  return hasHours ? null : 'noHours';
-};
-
-const MissingSetupBanner = ({ missing }: { missing: MissingSetup }) => {
+const MissingSetupBanner = ({
+  missing,
+}: {
+  missing: 'noService' | 'noHours';
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -94,7 +83,7 @@ const LinkContent = ({ url, slug }: { url: string; slug: string }) => {
   const { width } = useWindowDimensions();
   const business = useBusiness();
   const isOnline = useIsOnline();
-  const missingSetup = useMissingSetup();
+  const missingSetup = useMissingBookingSetup();
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
