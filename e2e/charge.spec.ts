@@ -97,7 +97,7 @@ test('acceptance 10: offline, the jobs still load and Charge needs a connection'
 }) => {
   await createCompletedJob(owner);
   await phone.launch(owner);
-  await expect(phone.getText('Priya Nair')).toBeVisible();
+  await expect(phone.getText('Priya Nair', { exact: true })).toBeVisible();
   await phone.setOffline(true);
   await phone.restart();
 
