@@ -36,6 +36,7 @@ export const buildBusiness = (overrides: Partial<Business> = {}): Business => ({
   ownerUserId: 'user-1',
   name: 'Rivera Detailing',
   ownerName: 'Sam Rivera',
+  publicPhoneE164: null,
   logoUrl: null,
   setupState: 'complete',
   baseAddress: BASE_ADDRESS,

@@ -42,6 +42,7 @@ for (const { language, locale } of BROWSER_LOCALES) {
     });
 
     test('the day of the job', async ({ owner, page }) => {
+      await owner.api.patch('/business', { publicPhoneE164: '099 123 456' });
       const service = await owner.createService();
       const job = await createBooking(owner, service.id, '10:00', THURSDAY);
       const booking = new BookingPage(page, language);

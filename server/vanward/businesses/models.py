@@ -51,6 +51,8 @@ class Business(Base):
 
     name: Mapped[str] = mapped_column(default="")
     owner_name: Mapped[str] = mapped_column(default="")
+    # Shown on the public pages, unlike the number that the owner signs in with.
+    public_phone_e164: Mapped[str | None]
     logo_id: Mapped[str | None]
     setup_state: Mapped[SetupState] = mapped_column(default=SetupState.NEW)
     base_address: Mapped[Address | None] = mapped_column(ValidatedJson(Address))

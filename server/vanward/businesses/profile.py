@@ -9,6 +9,7 @@ from vanward.businesses.locking import lock_business
 from vanward.businesses.models import Business, SetupState
 from vanward.businesses.schemas import BusinessPatch
 from vanward.businesses.slugs import assign_default_slug, change_slug
+from vanward.contacts import normalize_phone
 from vanward.context import AppContext
 from vanward.errors import ConflictError, ErrorCode
 from vanward.jobs.schedule_change import create_travel_times
@@ -21,6 +22,9 @@ def update_business(
     changes = patch.get_changes()
     if patch.base_address and (region := context.regions.find_region(patch.base_address.point)):
         changes["country"] = region.country
+    if "public_phone_e164" in changes:
+        phone, country = patch.public_phone_e164, changes.get("country", business.country)
+        changes["public_phone_e164"] = normalize_phone(phone, country) if phone else None
     travel = create_travel_times(context, business)
     changes_drives = bool(patch.base_address or patch.timezone)
     if changes_drives and (base_address := patch.base_address or business.base_address):

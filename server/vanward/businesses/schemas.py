@@ -35,6 +35,7 @@ Currency = Annotated[ShortText, AfterValidator(str.upper), AfterValidator(valida
 class BusinessPatch(PatchModel):
     name: Name = declare_omittable()
     owner_name: Name = declare_omittable()
+    public_phone_e164: ShortText | None = None
     base_address: Address = declare_omittable()
     timezone: Timezone = declare_omittable()
     currency: Currency = declare_omittable()
@@ -67,6 +68,7 @@ class BusinessResponse(ApiModel):
     owner_user_id: str
     name: str
     owner_name: str
+    public_phone_e164: str | None
     logo_url: str | None
     setup_state: SetupState
     base_address: Address | None

@@ -5,6 +5,7 @@ from datetime import datetime
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
+import phonenumbers
 from babel import Locale, dates
 from babel.numbers import format_percent, get_currency_precision, get_decimal_symbol
 
@@ -65,6 +66,15 @@ class Formatter:
             return self.translate("page.hoursAndMinutes", hours=hours, minutes=minutes)
         key = "page.hours" if hours else "page.minutes"
         return self.translate(key, hours=hours, minutes=minutes)
+
+    def format_phone(self, phone_e164: str) -> str:
+        """Omit the country code of a number in the business's country."""
+        number = phonenumbers.parse(phone_e164)
+        is_domestic = phonenumbers.region_code_for_number(number) == self.business.country
+        formats = phonenumbers.PhoneNumberFormat
+        return phonenumbers.format_number(
+            number, formats.NATIONAL if is_domestic else formats.INTERNATIONAL
+        )
 
     def format_percent(self, percent: Decimal) -> str:
         return format_percent(percent / 100, locale=self.locale, decimal_quantization=False)

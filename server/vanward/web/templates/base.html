@@ -32,6 +32,10 @@
       <p class="business-name">{{ business.name }}</p>
       <p class="secondary">{{ t('page.tagline') }}</p>
     </div>
+    {% if business.public_phone_e164 %}
+    {% set call_label = t('page.call', phone=formatter.format_phone(business.public_phone_e164)) %}
+    <a class="business-call screen-only" href="tel:{{ business.public_phone_e164 }}" title="{{ call_label }}" aria-label="{{ call_label }}">{{ icon('phone-outline') }}</a>
+    {% endif %}
   </header>
   {% endif %}
   <main>

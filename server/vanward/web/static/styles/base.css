@@ -180,6 +180,20 @@ button {
   object-fit: cover;
 }
 
+.business-call {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  margin-left: auto;
+  border-radius: 50%;
+  background: var(--surface);
+  box-shadow: var(--shadow);
+  color: var(--primary);
+  font-size: 16px;
+}
+
 /* The header grows less than the content with large text, so that it leaves room for it. */
 .business-name {
   font-size: min(1.125rem, 24px);

@@ -48,6 +48,9 @@
   <p class="secondary centered">{{ t('manage.deadline', day=formatter.format_short_day(change_deadline), time=formatter.format_time(change_deadline)) }}</p>
   {% else %}
   <p class="secondary centered">{{ t('manage.contactToChange', business=business.name) }}</p>
+  {% if business.public_phone_e164 %}
+  <a class="button button-tonal" href="tel:{{ business.public_phone_e164 }}">{{ icon('phone-outline') }}{{ t('page.call', phone=formatter.format_phone(business.public_phone_e164)) }}</a>
+  {% endif %}
   {% endif %}
   {% endif %}
 </section>
