@@ -10,6 +10,7 @@ import {
   calculateLeaveBy,
   estimateTravel,
   findConflicts,
+  findOverlappedTimeBlock,
 } from './scheduling';
 
 test.each(cases.lateBy)(
@@ -18,6 +19,21 @@ test.each(cases.lateBy)(
     expect(calculateLateByMin(previousEnd, bufferMin, travelMin, start)).toBe(
       expectedMin,
     );
+  },
+);
+
+test.each(cases.blockedTime)(
+  'blocked time: $name',
+  ({ start, end, travelMin, blockStart, blockEnd, expected }) => {
+    const timeBlocks = [{ start: blockStart, end: blockEnd }];
+
+    const block = findOverlappedTimeBlock(
+      { start, end },
+      travelMin,
+      timeBlocks,
+    );
+
+    expect(block !== undefined).toBe(expected);
   },
 );
 

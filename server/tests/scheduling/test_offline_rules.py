@@ -6,7 +6,7 @@ import pytest
 
 from tests.support.stand_ins import StraightLinePlanner, parse_local_time
 from vanward.geo.travel import Point
-from vanward.scheduling.rules import calculate_late_by_min, calculate_leave_by
+from vanward.scheduling.rules import calculate_late_by_min, calculate_leave_by, overlaps_block
 from vanward.scheduling.travel_times import TravelTimes
 
 CASES = json.loads(Path(__file__).with_name("offline_rules.json").read_text())
@@ -26,6 +26,19 @@ def test_lateness_matches_the_shared_case(case):
     )
 
     assert late_by_min == case["expectedMin"]
+
+
+@parametrize_cases("blockedTime")
+def test_overlap_with_blocked_time_matches_the_shared_case(case):
+    is_overlapping = overlaps_block(
+        datetime.fromisoformat(case["start"]),
+        datetime.fromisoformat(case["end"]),
+        case["travelMin"],
+        datetime.fromisoformat(case["blockStart"]),
+        datetime.fromisoformat(case["blockEnd"]),
+    )
+
+    assert is_overlapping == case["expected"]
 
 
 @parametrize_cases("leaveBy")

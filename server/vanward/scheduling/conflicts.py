@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import NamedTuple
 
 from vanward.geo.travel import Point
-from vanward.scheduling.rules import MINUTE, calculate_late_by_min
+from vanward.scheduling.rules import MINUTE, calculate_late_by_min, overlaps_block
 from vanward.scheduling.schedule import Block, Schedule, Stop, is_direct_drive
 from vanward.scheduling.travel_times import TravelTimes
 
@@ -61,7 +61,7 @@ def find_conflict(
             return Conflict(ConflictKind.NEXT_JOB, following, late_by_min, buffer_min, onward_min)
 
     for block in schedule.blocks:
-        if block.start < end and block.end > start - travel_min * MINUTE:
+        if overlaps_block(start, end, travel_min, block.start, block.end):
             late_by_min = calculate_late_by_min(block.end, 0, travel_min, start)
             return Conflict(ConflictKind.TIME_BLOCK, block, late_by_min, 0, travel_min)
     return None

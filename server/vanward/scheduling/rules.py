@@ -22,3 +22,10 @@ def calculate_late_by_min(
     """Return how late the arrival for `start` is. 0 means no conflict, as for an exact fit."""
     arrival = previous_end + (buffer_min + travel_min) * MINUTE
     return max(0, math.ceil((arrival - start) / MINUTE))
+
+
+def overlaps_block(
+    start: datetime, end: datetime, travel_min: int, block_start: datetime, block_end: datetime
+) -> bool:
+    """Return whether a job, or the drive to it, overlaps blocked time."""
+    return block_start < end and block_end > start - travel_min * MINUTE
