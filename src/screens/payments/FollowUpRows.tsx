@@ -49,7 +49,7 @@ export const RebookingRow = ({ job }: { job: Job }) => {
   ) : (
     <ListRow
       icon="calendar-refresh-outline"
-      title={t('payments.paid.bookAgain', { name: job.clientName })}
+      title={t('day.action.bookAgain')}
       subtitle={job.serviceName}
       onPress={() => navigate('JobForm', { templateJobId: job.id })}
     />

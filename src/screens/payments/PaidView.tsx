@@ -42,7 +42,10 @@ const CloseButton = ({ job }: { job: Job | undefined }) => {
     if (result.status === 'refused') {
       showToast(getErrorMessage(result.error), { tone: 'error' });
     } else {
-      showToast(t('day.toast.completed'));
+      const undo = () => updateJob(job.id, { status: 'in_progress' });
+      showToast(t('day.toast.completed'), {
+        action: { label: t('common.undo'), onPress: undo },
+      });
     }
   };
 
