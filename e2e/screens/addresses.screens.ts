@@ -50,7 +50,7 @@ test('address search without an answer', async ({ phone, page }) => {
     route.fulfill({ status: 503 }),
   );
   await phone.fill('Address', 'Zabala');
-  await phone.getText('Try again').waitFor();
+  await phone.getText('Vanward is having trouble').waitFor();
   await captureScreen(page, 'address-error');
 
   await phone.setOffline(true);

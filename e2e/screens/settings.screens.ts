@@ -106,5 +106,6 @@ test('sign out with an unsent edit', async ({ owner, phone, page }) => {
   await phone.press('On my way');
   await phone.openTab('Settings');
   await phone.press('Sign out');
+  await expect(phone.getText("You're on the way")).toBeHidden();
   await captureScreen(page, 'settings-sign-out-unsent');
 });

@@ -51,24 +51,34 @@ export const Banner = ({
       <View style={[styles.icon, { minHeight: lineHeight }]}>
         <Icon name={icon} color={foreground} />
       </View>
-      <AppText variant="detail" color={foreground} style={styles.text}>
-        {title ? (
-          <AppText variant="label" color={emphasis}>
-            {title}{' '}
-          </AppText>
-        ) : null}
-        {message ? `${message} ` : null}
+      <View style={styles.body}>
+        <AppText variant="detail" color={foreground} style={styles.text}>
+          {title ? (
+            <AppText variant="label" color={emphasis}>
+              {title}{' '}
+            </AppText>
+          ) : null}
+          {message}
+        </AppText>
         {action && (
-          <AppText variant="label" color={emphasis} style={styles.link}>
+          <AppText
+            variant="label"
+            color={emphasis}
+            style={[styles.text, styles.link]}
+          >
             {action.label}
           </AppText>
         )}
-      </AppText>
+      </View>
     </>
   );
 
   return action ? (
-    <Touchable onPress={() => action.onPress()} style={style}>
+    <Touchable
+      aria-label={[title, message, action.label].filter(Boolean).join(' ')}
+      onPress={() => action.onPress()}
+      style={style}
+    >
       {content}
     </Touchable>
   ) : (
@@ -108,6 +118,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   icon: { alignSelf: 'flex-start', justifyContent: 'center' },
-  text: { flex: 1 },
+  // The link follows a short text on its line, and otherwise starts a new line.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.xs,
+    rowGap: 2,
+  },
+  text: { flexShrink: 1 },
   link: { textDecorationLine: 'underline' },
 });
