@@ -18,6 +18,7 @@ import { useAndroidBackPress } from '../hooks/useAndroidBackPress';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
+import { useRegisterOpenSheet } from './SheetHost';
 import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps {
@@ -80,6 +81,7 @@ const PresentedSheet = ({
   }, []);
 
   useAndroidBackPress(onClose);
+  useRegisterOpenSheet();
 
   const dialogProps: ViewProps = {
     role: 'dialog',

@@ -44,6 +44,7 @@ export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';
+export * from './SheetHost';
 export * from './SheetIntro';
 export * from './ShortcutRow';
 export * from './Skeleton';

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { SheetHost } from '../components';
 import { useOptionalBusiness } from '../hooks/useRecords';
 import { useSession } from '../hooks/useSession';
 import { BusinessUnavailableScreen } from '../screens/auth/BusinessUnavailableScreen';
@@ -50,9 +50,9 @@ export const RootNavigator = () => {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <CurrentFlow />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 };
