@@ -105,6 +105,7 @@ export const createTestServices = (
       subscribeToTaps: () => () => {},
     },
     location: {
+      isPermitted: async () => Boolean(phone.position),
       requestPermission: async () => (phone.position ? 'granted' : 'denied'),
       getPosition: async () => phone.position,
     },

@@ -59,6 +59,7 @@ export const browserServices: DeviceServices = {
   getLocale: () => locale,
   alerts,
   location: {
+    isPermitted: async () => getDeviceState().locationPermission === 'granted',
     requestPermission: async () => answerPermissionPrompt('locationPermission'),
     getPosition: async () => {
       const { locationPermission, position } = getDeviceState();

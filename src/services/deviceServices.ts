@@ -75,6 +75,8 @@ export interface Coordinates {
 }
 
 export interface Location {
+  /** Never prompts. */
+  isPermitted(): Promise<boolean>;
   /** Shows the system prompt, unless the user has already answered it. */
   requestPermission(): Promise<PermissionStatus>;
   /** Resolves with null without permission or a fix. Never prompts. */

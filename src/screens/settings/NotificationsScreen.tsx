@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { useAlertPermissions } from '../../hooks/useAlertPermissions';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useBusiness } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import type { PermissionStatus } from '../../services/deviceServices';
@@ -74,8 +75,19 @@ const LeaveAlertStatus = () => {
 const LocationRow = () => {
   const { t } = useTranslation();
   const { location, externalApps } = useDeviceServices();
-  // The permission can only be read by requesting it, so it is unknown until the first press.
+  const isForeground = useIsForeground();
+  // Android reports a refusal only in answer to a request.
   const [status, setStatus] = useState<PermissionStatus>('undetermined');
+
+  useEffect(() => {
+    if (isForeground) {
+      location.isPermitted().then(isPermitted => {
+        if (isPermitted) {
+          setStatus('granted');
+        }
+      });
+    }
+  }, [isForeground, location]);
 
   const changePermission = async () =>
     status === 'undetermined'

@@ -43,6 +43,13 @@ test('without permission there is no position and no prompt', async () => {
   expect(permissions.requestMultiple).not.toHaveBeenCalled();
 });
 
+test('an earlier grant is read without a prompt', async () => {
+  const { location, permissions } = setUpLocation({ [COARSE]: 'granted' });
+
+  expect(await location.isPermitted()).toBe(true);
+  expect(permissions.requestMultiple).not.toHaveBeenCalled();
+});
+
 test('a fix is returned as coordinates', async () => {
   const { location } = setUpLocation({ [FINE]: 'granted' });
 

@@ -55,15 +55,19 @@ export const createLocation = ({
       ),
     );
 
+  const isPermitted = async () =>
+    Object.values(await permissions.checkMultiple(names)).includes('granted');
+
   return {
+    isPermitted,
+
     async requestPermission() {
       const statuses = await permissions.requestMultiple(names);
       return Object.values(statuses).includes('granted') ? 'granted' : 'denied';
     },
 
     async getPosition() {
-      const statuses = await permissions.checkMultiple(names);
-      if (!Object.values(statuses).includes('granted')) {
+      if (!(await isPermitted())) {
         return null;
       }
       // High accuracy on Android means GPS only, which fails indoors and without precise access.
