@@ -105,3 +105,29 @@ test('the account is deleted only after the owner acknowledges it', async ({
   await expect(phone.getText('Your account was deleted')).toBeVisible();
   await expect(owner.getBusiness()).rejects.toThrow('401');
 });
+
+test('the phone for clients is saved as typed locally', async ({
+  owner,
+  phone,
+}) => {
+  await phone.launch(owner);
+  await phone.openTab('Settings');
+  await phone.press('Shine On Detailing');
+
+  await phone.fill('Phone for clients (optional)', '099 123-456');
+  await phone.press('Save');
+
+  await expect(phone.getText('Profile saved')).toBeVisible();
+  expect((await owner.getBusiness()).publicPhoneE164).toBe('+59899123456');
+});
+
+test('an invalid phone for clients is explained', async ({ owner, phone }) => {
+  await phone.launch(owner);
+  await phone.openTab('Settings');
+  await phone.press('Shine On Detailing');
+
+  await phone.fill('Phone for clients (optional)', '12');
+  await phone.press('Save');
+
+  await expect(phone.getText(/phone number/)).toBeVisible();
+});

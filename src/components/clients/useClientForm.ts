@@ -2,7 +2,7 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { ApiFailure } from '../../services/api/errors';
+import { isPhoneError, type ApiFailure } from '../../services/api/errors';
 import type { Client, Schemas } from '../../services/api/models';
 import { isPhoneQuery } from '../../utils/clientSearch';
 import { toAddressInput, type AddressInput } from '../address/addressInput';
@@ -25,12 +25,11 @@ interface ClientFormOptions {
 
 export type ClientForm = ReturnType<typeof useClientForm>;
 
-const FIELDS_BY_ERROR_CODE: Partial<
-  Record<ApiFailure['code'], 'phone' | 'email'>
-> = {
-  invalid_phone: 'phone',
-  phone_area_code_missing: 'phone',
-  invalid_email: 'email',
+const findRefusedField = (error: ApiFailure) => {
+  if (isPhoneError(error)) {
+    return 'phone';
+  }
+  return error.code === 'invalid_email' ? 'email' : undefined;
 };
 
 /** The state of the client form. The server validates the phone and the e-mail address. */
@@ -80,7 +79,7 @@ export const useClientForm = ({
       onSaved(result.data);
       return;
     }
-    const field = FIELDS_BY_ERROR_CODE[result.error.code];
+    const field = findRefusedField(result.error);
     if (field) {
       save.reset();
       const message = getErrorMessage(result.error);

@@ -6,11 +6,13 @@ import {
   Button,
   DraftBanner,
   ErrorBanner,
+  FormField,
   NeedsConnectionBanner,
   Screen,
   ScreenHeader,
   showToast,
 } from '../../components';
+import { MAX_SHORT_TEXT_LENGTH } from '../../config/limits';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -73,6 +75,7 @@ export const BusinessProfileScreen = () => {
       toPatch: values => ({
         ...toNamesPatch(values),
         ...toLocationPatch(values),
+        publicPhoneE164: values.publicPhone,
       }),
       onSaved: () => {
         showToast(t('business.saved'));
@@ -100,6 +103,17 @@ export const BusinessProfileScreen = () => {
       <DraftBanner form={form} defaultValues={defaultValues} />
       <LogoSection />
       <NameFields form={form} />
+      <FormField
+        control={form.control}
+        name="publicPhone"
+        icon="phone-outline"
+        label={t('business.publicPhone.label')}
+        hint={t('business.publicPhone.hint')}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
+        inputMode="tel"
+        autoComplete="tel"
+        returnKeyType="done"
+      />
       <AddressField
         isUnitHidden
         variant="sheet"

@@ -2,12 +2,15 @@ import { toAddressInput, type AddressInput } from '../../components';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useBusiness } from '../../hooks/useRecords';
+import { isPhoneError } from '../../services/api/errors';
 import type { Schemas } from '../../services/api/models';
 
 export interface BusinessFormValues {
   ownerName: string;
   name: string;
+  publicPhone: string;
   baseAddress: AddressInput;
   timezone: string;
   currency: string;
@@ -42,11 +45,14 @@ export const useBusinessForm = ({
   toPatch,
   onSaved,
 }: BusinessFormOptions) => {
-  const { ownerName, name, baseAddress, timezone, currency } = useBusiness();
+  const { ownerName, name, publicPhoneE164, baseAddress, timezone, currency } =
+    useBusiness();
+  const { formatPhone } = useFormatter();
   const getErrorMessage = useErrorMessage();
   const defaultValues: BusinessFormValues = {
     ownerName,
     name,
+    publicPhone: publicPhoneE164 ? formatPhone(publicPhoneE164) : '',
     baseAddress: toAddressInput(baseAddress),
     timezone,
     currency,
@@ -61,6 +67,10 @@ export const useBusinessForm = ({
     if (result.ok) {
       form.discardDraft();
       onSaved();
+    } else if (isPhoneError(result.error)) {
+      update.reset();
+      const message = getErrorMessage(result.error);
+      form.setError('publicPhone', { message }, { shouldFocus: true });
     }
   });
 

@@ -74,3 +74,6 @@ export const catchApiError = async <Data>(
     return { ok: false, error: { code, params, status } };
   }
 };
+
+export const isPhoneError = ({ code }: ApiFailure): boolean =>
+  code === 'invalid_phone' || code === 'phone_area_code_missing';
