@@ -37,6 +37,7 @@ export const buildBusiness = (overrides: Partial<Business> = {}): Business => ({
   name: 'Rivera Detailing',
   ownerName: 'Sam Rivera',
   publicPhoneE164: null,
+  privacyPolicyUrl: null,
   logoUrl: null,
   setupState: 'complete',
   baseAddress: BASE_ADDRESS,

@@ -66,6 +66,17 @@ test('settings on the free plan, with long names', async ({
   await captureScreen(page, 'settings-upgrade');
 });
 
+test('settings with a plan that is past due', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  await owner.api.put('/dev/plan', { plan: 'pro', planStatus: 'past_due' });
+  await phone.launch(owner);
+  await phone.openTab('Settings');
+  await captureScreen(page, 'settings-past-due');
+});
+
 test('learned drive times', async ({ owner, phone, page }) => {
   // The server learns this factor in the background, after five timed drives.
   await page.route(`${API_URL}/sync*`, async route => {

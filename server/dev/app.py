@@ -27,6 +27,7 @@ def create_dev_settings(database_url: str, public_url: str) -> Settings:
         public_url=public_url,
         # Stable across restarts, so that dev sessions stay valid.
         secret_key=SecretStr(hashlib.sha256(database_url.encode()).hexdigest()),
+        privacy_policy_url="https://vanward.example/privacy",
         smtp_url="smtp://localhost",
         mail_from="Vanward <hello@vanward.example>",
         sms_reply_token=SecretStr("dev"),

@@ -67,6 +67,8 @@ class Settings(DatabaseSettings, RateLimitSettings):
     ]
     # Comma-separated addresses or networks whose X-Forwarded-For header is trusted.
     trusted_proxies: Annotated[str, AfterValidator(validate_networks)] = ""
+    # The app's Settings link to it.
+    privacy_policy_url: str | None = Field(default=None, pattern=r"^https://")
 
     smtp_url: str = Field(pattern=r"^smtps?://")
     mail_from: str

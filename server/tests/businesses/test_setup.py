@@ -28,3 +28,7 @@ def test_setup_cannot_be_completed_without_an_address(app):
 )
 def test_invalid_profile_value_is_refused_by_name(owner, field, value):
     assert owner.patch("/business", json={field: value}).json()["params"] == {"field": field}
+
+
+def test_the_business_names_the_configured_privacy_policy(owner, settings):
+    assert owner.get("/business").json()["privacyPolicyUrl"] == settings.privacy_policy_url

@@ -97,6 +97,7 @@ class BusinessResponse(ApiModel):
     payouts_status: PayoutsStatus
 
     capabilities: Capabilities
+    privacy_policy_url: str | None
 
 
 FREE_LIMITS = PlanLimits(jobs_per_month=FREE_JOBS_PER_MONTH, service_count=FREE_SERVICE_COUNT)
@@ -116,4 +117,5 @@ def build_business_response(business: Business, context: AppContext) -> Business
             card_payments=gateways.payments is not None,
             billing=gateways.billing is not None,
         ),
+        privacy_policy_url=context.settings.privacy_policy_url,
     )

@@ -8,14 +8,18 @@ import {
   ListCard,
   ListRow,
 } from '../../components';
+import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useUnsentEditCount } from '../../hooks/useJobs';
+import { useBusiness } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export const AccountSection = () => {
   const { t } = useTranslation();
   const { session, signOut } = useSession();
+  const { privacyPolicyUrl } = useBusiness();
+  const { openUrl } = useExternalApps();
   const { formatPhone } = useFormatter();
   const unsentEditCount = useUnsentEditCount();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
@@ -25,6 +29,14 @@ export const AccountSection = () => {
   return (
     <>
       <ListCard>
+        {privacyPolicyUrl && (
+          <ListRow
+            icon="shield-lock-outline"
+            tone="neutral"
+            title={t('settings.privacyPolicy')}
+            onPress={() => openUrl(privacyPolicyUrl)}
+          />
+        )}
         <ListRow
           icon="logout"
           tone="neutral"
