@@ -11,7 +11,7 @@ from vanward.i18n.formatting import Formatter
 from vanward.jobs.models import Job, JobContact, JobStatus
 from vanward.jobs.schemas import JobPatch
 from vanward.messaging.consent import choose_client_recipient
-from vanward.messaging.job_messages import JobEvent, build_job_message
+from vanward.messaging.job_messages import SERIES_KEY_SUFFIX, JobEvent, build_job_message
 from vanward.messaging.models import Channel
 from vanward.messaging.outbox import Recipient, enqueue_message
 from vanward.scheduling.rules import MINUTE
@@ -67,6 +67,8 @@ def notify_client(
             event, job, recipient.channel, formatter, public_url, includes_later_jobs, **params
         )
         key = deduplication_key or f"{event}:{job.id}:{business.revision}:{recipient.channel}"
+        if includes_later_jobs:
+            key += SERIES_KEY_SUFFIX
         enqueue_message(session, business.id, key, recipient, content, context.clock())
 
 

@@ -8,6 +8,9 @@ from vanward.messaging.models import Channel
 from vanward.messaging.outbox import MessageContent
 from vanward.web.emails import render_email
 
+# Ends the deduplication key of a message that also covers the later jobs of a series.
+SERIES_KEY_SUFFIX = ":series"
+
 
 class JobEvent(StrEnum):
     """Each value is a key prefix in the "notification" catalog."""

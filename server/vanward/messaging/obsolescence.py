@@ -2,12 +2,12 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import or_, select
+from sqlalchemy import Select, or_, select
 from sqlalchemy.orm import Session
 
 from vanward.jobs.travel_refresh import LEAVE_EARLIER_KEY_PREFIX
-from vanward.messaging.job_messages import JobEvent
-from vanward.messaging.models import OutboxMessage
+from vanward.messaging.job_messages import SERIES_KEY_SUFFIX, JobEvent
+from vanward.messaging.models import MessageStatus, OutboxMessage
 from vanward.messaging.reminders import is_obsolete_reminder
 from vanward.payments.messages import is_obsolete_link
 
@@ -15,6 +15,8 @@ from vanward.payments.messages import is_obsolete_link
 URGENT_KEY_PREFIXES = (f"{JobEvent.ON_MY_WAY}:", LEAVE_EARLIER_KEY_PREFIX)
 URGENT_MESSAGE_LIFETIME = timedelta(minutes=30)
 SCHEDULE_EVENTS = (JobEvent.BOOKED, JobEvent.MOVED, JobEvent.CANCELED)
+SCHEDULE_KEY_PREFIXES = tuple(f"{event}:" for event in SCHEDULE_EVENTS)
+IS_SERIES_MESSAGE = OutboxMessage.id.endswith(SERIES_KEY_SUFFIX)
 
 
 def is_obsolete(session: Session, message: OutboxMessage, now: datetime) -> bool:
@@ -27,19 +29,40 @@ def is_obsolete(session: Session, message: OutboxMessage, now: datetime) -> bool
     )
 
 
-def is_superseded(session: Session, message: OutboxMessage) -> bool:
-    """Return whether a later message about the time of the same job has been queued."""
-    key_parts = message.id.split(":")
-    if key_parts[0] not in SCHEDULE_EVENTS:
-        return False
-    job_id = key_parts[1]
+def select_schedule_messages(message: OutboxMessage) -> Select[str]:
+    """Select the messages about the time of the job that the key of `message` names."""
+    job_id = message.id.split(":")[1]
     is_about_job = [
         OutboxMessage.id.startswith(f"{event}:{job_id}:", autoescape=True)
         for event in SCHEDULE_EVENTS
     ]
-    later_messages = select(OutboxMessage.id).where(
-        OutboxMessage.business_id == message.business_id,
-        OutboxMessage.created_at > message.created_at,
-        or_(*is_about_job),
+    return select(OutboxMessage.id).where(
+        OutboxMessage.business_id == message.business_id, or_(*is_about_job)
     )
+
+
+def is_superseded(session: Session, message: OutboxMessage) -> bool:
+    """Return whether a later message covers every job that `message` gives the time of."""
+    if not message.id.startswith(SCHEDULE_KEY_PREFIXES):
+        return False
+    later_messages = select_schedule_messages(message).where(
+        OutboxMessage.created_at > message.created_at
+    )
+    if message.id.endswith(SERIES_KEY_SUFFIX):
+        later_messages = later_messages.where(IS_SERIES_MESSAGE)
     return bool(session.scalar(select(later_messages.exists())))
+
+
+def has_queued_predecessor(session: Session, message: OutboxMessage) -> bool:
+    """Return whether an earlier series message, which `message` does not supersede, is queued.
+
+    If that one arrived last, it would leave the client with an outdated time for the job.
+    """
+    if not message.id.startswith(SCHEDULE_KEY_PREFIXES) or message.id.endswith(SERIES_KEY_SUFFIX):
+        return False
+    earlier_messages = select_schedule_messages(message).where(
+        OutboxMessage.created_at < message.created_at,
+        OutboxMessage.status == MessageStatus.QUEUED,
+        IS_SERIES_MESSAGE,
+    )
+    return bool(session.scalar(select(earlier_messages.exists())))
