@@ -34,6 +34,7 @@ export const queueSlice = createSlice({
         state.map(entry =>
           entry.key === key ? { ...entry, status: 'accepted' } : entry,
         ),
+        ['accepted'],
       ),
     /** The job's later mutations build on the refused one, so they are refused with it. */
     mutationRefused(
@@ -51,7 +52,7 @@ export const queueSlice = createSlice({
       state.filter(entry => entry.key !== key),
     /** A later edit that is still pending may have reached the server, so it also supersedes. */
     refusalsRetried: (state, { payload: jobId }: PayloadAction<string>) =>
-      removeSupersededEdits(state).map(entry =>
+      removeSupersededEdits(state, ['accepted', 'pending']).map(entry =>
         entry.jobId === jobId && entry.status === 'refused'
           ? { ...entry, status: 'pending', refusal: null }
           : entry,

@@ -99,3 +99,14 @@ test('a newer edit that was returned to its form replaces nothing', async () => 
 
   expect(await listPatchesOfRetry(store)).toEqual([{ notes: 'Old' }]);
 });
+
+test("accepting another job's edit does not make a pending edit replace anything", async () => {
+  const store = await createStoreWithRefusal({ notes: 'Old' });
+  const otherJobKey = await queueEdit(store, 'b', { isPinned: true });
+  const key = await queueEdit(store, 'a', { notes: 'New' });
+
+  store.dispatch(mutationAccepted(otherJobKey));
+  store.dispatch(mutationWithdrawn(key));
+
+  expect(await listPatchesOfRetry(store)).toContainEqual({ notes: 'Old' });
+});

@@ -26,22 +26,28 @@ const listValueFields = (patch: JobPatch) =>
 const listSupersededFields = (laterMutations: Mutation[], jobId: string) =>
   laterMutations
     .flatMap(later =>
-      later.jobId === jobId &&
-      later.type === 'update' &&
-      later.status !== 'refused'
+      later.jobId === jobId && later.type === 'update'
         ? listValueFields(later.body)
         : [],
     )
     .flatMap(field => [field, ...(DEPENDENT_FIELDS[field] ?? [])]);
 
-/** Removes from each refused edit the fields that a later edit sets, and drops an emptied edit. */
-export const removeSupersededEdits = (queue: Mutation[]): Mutation[] =>
+/**
+ * Removes from each refused edit the fields that a later edit with one of `supersedingStatuses`
+ * sets, and drops an emptied edit.
+ */
+export const removeSupersededEdits = (
+  queue: Mutation[],
+  supersedingStatuses: Mutation['status'][],
+): Mutation[] =>
   queue.flatMap((mutation, index) => {
     if (mutation.type !== 'update' || mutation.status !== 'refused') {
       return mutation;
     }
     const supersededFields = listSupersededFields(
-      queue.slice(index + 1),
+      queue
+        .slice(index + 1)
+        .filter(({ status }) => supersedingStatuses.includes(status)),
       mutation.jobId,
     );
     const body: JobPatch = Object.fromEntries(
