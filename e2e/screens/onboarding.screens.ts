@@ -47,6 +47,9 @@ test('expired session', async ({ owner, phone, page }) => {
 test('first sync failed', async ({ owner, phone, page }) => {
   await phone.launch(owner, { isOffline: true });
   await captureScreen(page, 'sign-in-first-sync-failed');
+
+  await phone.press('Sign out');
+  await captureScreen(page, 'sign-in-first-sync-sign-out');
 });
 
 test('setup', async ({ phone, page }) => {

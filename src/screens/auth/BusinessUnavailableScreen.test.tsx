@@ -2,13 +2,37 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderWithStore } from '../../../test/render';
 import { syncFailed } from '../../store/connectionSlice';
+import { updateJob } from '../../store/jobThunks';
 import { BusinessUnavailableScreen } from './BusinessUnavailableScreen';
 
-test('a user whose first sync fails can sign out', async () => {
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+
+const renderFailedSync = async () => {
   const { store } = await renderWithStore(<BusinessUnavailableScreen />);
   await act(async () => store.dispatch(syncFailed()));
+  return store;
+};
 
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+/** Presses the sheet's button while the sheet is open, and otherwise the screen's. */
+const pressSignOut = () =>
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+test('a user whose first sync fails can sign out', async () => {
+  const store = await renderFailedSync();
+
+  pressSignOut();
+  pressSignOut();
 
   await waitFor(() => expect(store.getState().session.account).toBeNull());
+});
+
+test('signing out warns of an edit that outlived the cache', async () => {
+  const store = await renderFailedSync();
+  await act(() => store.dispatch(updateJob('job-1', { notes: 'Bring wax' })));
+
+  pressSignOut();
+
+  expect(
+    screen.getByRole('button', { name: 'Sign out anyway' }),
+  ).toBeOnTheScreen();
 });

@@ -1,17 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState, Screen } from '../../components';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useSession } from '../../hooks/useSession';
 import { useAppSelector } from '../../store/hooks';
+import { SignOutSheet } from '../settings/SignOutSheet';
 import { LaunchScreen } from './LaunchScreen';
 
 /** Shown to a signed-in user until the first sync succeeds. */
 export const BusinessUnavailableScreen = () => {
   const { t } = useTranslation();
   const { isRefreshing, refresh } = useRefresh();
-  const { signOut } = useSession();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const hasSyncFailed = useAppSelector(
     ({ connection }) => !connection.isConnected || connection.failureCount > 0,
   );
@@ -33,8 +34,12 @@ export const BusinessUnavailableScreen = () => {
         }}
         secondaryAction={{
           label: t('settings.signOut.action'),
-          onPress: signOut,
+          onPress: () => setIsConfirmingSignOut(true),
         }}
+      />
+      <SignOutSheet
+        isOpen={isConfirmingSignOut}
+        onClose={() => setIsConfirmingSignOut(false)}
       />
     </Screen>
   );

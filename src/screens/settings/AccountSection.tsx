@@ -1,27 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  ConfirmationSheet,
-  ListCard,
-  ListRow,
-} from '../../components';
+import { Button, ListCard, ListRow } from '../../components';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useUnsentEditCount } from '../../hooks/useJobs';
 import { useBusiness } from '../../hooks/useRecords';
 import { useSession } from '../../hooks/useSession';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { SignOutSheet } from './SignOutSheet';
 
 export const AccountSection = () => {
   const { t } = useTranslation();
-  const { session, signOut } = useSession();
+  const { session } = useSession();
   const { privacyPolicyUrl } = useBusiness();
   const { openUrl } = useExternalApps();
   const { formatPhone } = useFormatter();
-  const unsentEditCount = useUnsentEditCount();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const destination = session?.destination ?? '';
@@ -55,29 +48,7 @@ export const AccountSection = () => {
         onPress={() => setOpenSheet('delete')}
       />
 
-      <ConfirmationSheet
-        isOpen={openSheet === 'signOut'}
-        onClose={closeSheet}
-        onConfirm={signOut}
-        icon="logout"
-        isDestructive={unsentEditCount > 0}
-        title={t('settings.signOut.title')}
-        message={t('settings.signOut.message')}
-        confirmLabel={t(
-          unsentEditCount > 0
-            ? 'settings.signOut.anyway'
-            : 'settings.signOut.action',
-        )}
-      >
-        {unsentEditCount > 0 && (
-          <Banner
-            tone="travel"
-            icon="cloud-upload-outline"
-            title={t('settings.signOut.unsent', { count: unsentEditCount })}
-            message={t('settings.signOut.unsentWarning')}
-          />
-        )}
-      </ConfirmationSheet>
+      <SignOutSheet isOpen={openSheet === 'signOut'} onClose={closeSheet} />
       {openSheet === 'delete' && <DeleteAccountSheet onClose={closeSheet} />}
     </>
   );
