@@ -117,7 +117,8 @@ export const AddressField = <Values extends FieldValues>({
           value={address.unit ?? ''}
           maxLength={MAX_UNIT_LENGTH}
           autoCorrect={false}
-          autoComplete="address-line2"
+          // Not autoComplete="address-line2", which React Native maps to the city on Android.
+          textContentType="streetAddressLine2"
           returnKeyType="done"
           onChangeText={unit =>
             field.onChange(toAddressInput({ ...address, unit: unit || null }))
