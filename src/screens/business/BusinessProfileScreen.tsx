@@ -72,10 +72,13 @@ export const BusinessProfileScreen = () => {
   const { form, defaultValues, saveForm, isSaving, errorMessage } =
     useBusinessForm({
       draftKey: 'business:profile',
-      toPatch: values => ({
+      toPatch: (values, initialValues) => ({
         ...toNamesPatch(values),
         ...toLocationPatch(values),
-        publicPhoneE164: values.publicPhone,
+        // An unedited number is in the format of the old base's country.
+        ...(values.publicPhone !== initialValues.publicPhone && {
+          publicPhoneE164: values.publicPhone,
+        }),
       }),
       onSaved: () => {
         showToast(t('business.saved'));

@@ -35,7 +35,10 @@ export const toLocationPatch = ({
 
 interface BusinessFormOptions {
   draftKey: string;
-  toPatch: (values: BusinessFormValues) => BusinessPatch;
+  toPatch: (
+    values: BusinessFormValues,
+    initialValues: BusinessFormValues,
+  ) => BusinessPatch;
   onSaved: () => void;
 }
 
@@ -63,7 +66,7 @@ export const useBusinessForm = ({
   );
 
   const saveForm = form.handleSubmit(async values => {
-    const result = await update.run(toPatch(values));
+    const result = await update.run(toPatch(values, defaultValues));
     if (result.ok) {
       form.discardDraft();
       onSaved();
