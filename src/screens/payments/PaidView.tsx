@@ -36,13 +36,18 @@ const CloseButton = ({ job }: { job: Job | undefined }) => {
     return <Button label={t('common.done')} onPress={goBack} />;
   }
 
-  const completeJob = async () => {
-    goBack();
-    const result = await updateJob(job.id, { status: 'completed' });
+  const saveStatus = async (status: Job['status']): Promise<boolean> => {
+    const result = await updateJob(job.id, { status });
     if (result.status === 'refused') {
       showToast(getErrorMessage(result.error), { tone: 'error' });
-    } else {
-      const undo = () => updateJob(job.id, { status: 'in_progress' });
+    }
+    return result.status !== 'refused';
+  };
+
+  const completeJob = async () => {
+    goBack();
+    if (await saveStatus('completed')) {
+      const undo = () => saveStatus('in_progress');
       showToast(t('day.toast.completed'), {
         action: { label: t('common.undo'), onPress: undo },
       });
