@@ -155,6 +155,7 @@ export const buildPayment = (overrides: Partial<Payment> = {}): Payment => ({
   refunds: [],
   refundedCents: 0,
   overpaidCents: 0,
+  jobBalanceCents: 18000,
   receiptNumber: 1,
   receipt: null,
   linkDelivery: null,

@@ -33,6 +33,14 @@ def test_a_charge_created_again_after_a_part_payment_asks_for_the_balance(owner,
     assert renew_charge(owner, voided)["amountCents"] == 8000
 
 
+@pytest.mark.parametrize("amount_cents", [5000, 20000])
+def test_a_chosen_amount_is_kept_while_the_job_is_unchanged(clock, owner, job, amount_cents):
+    expired = create_payment(owner, job, amountCents=amount_cents)
+    clock.advance(hours=24)
+
+    assert renew_charge(owner, expired)["amountCents"] == amount_cents
+
+
 @pytest.mark.parametrize("price_cents", [9000, 25000])
 def test_a_charge_created_again_asks_for_the_new_price_of_its_job(clock, owner, job, price_cents):
     expired = create_payment(owner, job)

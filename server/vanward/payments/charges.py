@@ -7,7 +7,7 @@ from vanward.businesses.models import Business
 from vanward.businesses.tenancy import get_owned
 from vanward.context import AppContext
 from vanward.errors import ConflictError, ErrorCode, UnavailableError
-from vanward.jobs.models import PaymentState
+from vanward.jobs.models import Job, PaymentState
 from vanward.payments.creation import build_payment, get_chargeable_job, insert_payment
 from vanward.payments.job_balance import close_charge, find_pending_charge, recalculate_payment_job
 from vanward.payments.messages import queue_link
@@ -93,7 +93,7 @@ def build_charge_request(
 def renew_charge(
     session: Session, context: AppContext, business: Business, payment_id: str, new_id: str | None
 ) -> Payment:
-    """Replace a charge that expired, failed or was voided. A job is charged its current balance."""
+    """Replace a charge that expired, failed or was voided."""
     payment = get_owned(session, Payment, business, payment_id)
     is_pending = payment.get_status(context.clock()) is PaymentStatus.PENDING
     if not payment.method.is_card or payment.paid_at or is_pending:
@@ -101,7 +101,7 @@ def renew_charge(
     job = get_chargeable_job(session, business, payment.job_id)
     if job and job.payment_state is PaymentState.PAID:
         raise ConflictError(ErrorCode.JOB_ALREADY_PAID, f"Job id={job.id} is paid")
-    amount_cents = job.balance_cents if job and job.balance_cents > 0 else payment.amount_cents
+    amount_cents = get_renewal_cents(payment, job)
     body = PaymentCreate(
         id=new_id,
         job_id=payment.job_id,
@@ -113,6 +113,13 @@ def renew_charge(
         method=payment.method,
     )
     return create_charge(session, context, business, body)
+
+
+def get_renewal_cents(charge: Payment, job: Job | None) -> int:
+    """Keep the amount of `charge`, such as a deposit, unless the balance of `job` has changed."""
+    if job and job.balance_cents > 0 and job.balance_cents != charge.job_balance_cents:
+        return job.balance_cents
+    return charge.amount_cents
 
 
 def send_link(

@@ -63,6 +63,7 @@ def build_payment(
     )
     if job:
         payment.job_id = job.id
+        payment.job_balance_cents = job.balance_cents
         payment.client_id = job.client_id
         payment.client_name = job.client_name
         itemize_job(

@@ -2,7 +2,15 @@ from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKeyConstraint, Index, Numeric, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Computed,
+    ForeignKeyConstraint,
+    Index,
+    Numeric,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vanward.clients.models import Client
@@ -99,6 +107,8 @@ class Payment(SyncedRow):
     currency: Mapped[str]
     # With tax and without the tip: the sum of `line_items`, plus `tax_cents` if tax is added.
     amount_cents: Mapped[int]
+    # What the job had left to pay when this payment was created. None without a job.
+    job_balance_cents: Mapped[int | None] = mapped_column(BigInteger)
     line_items: Mapped[tuple[LineItem, ...]] = mapped_column(ValidatedJson(tuple[LineItem, ...]))
     tax_cents: Mapped[int]
     tax_rate_percent: Mapped[Decimal] = mapped_column(Numeric(7, 4))

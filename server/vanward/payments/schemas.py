@@ -67,6 +67,8 @@ class PaymentResponse(ApiModel):
     refunds: list[Refund]
     refunded_cents: int
     overpaid_cents: int
+    # What the job had left to pay when this payment was created.
+    job_balance_cents: int | None
 
     receipt_number: int | None
     receipt: Delivery | None

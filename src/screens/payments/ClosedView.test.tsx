@@ -11,7 +11,8 @@ beforeAll(() => jest.useFakeTimers());
 const payment = buildPayment({
   status: 'expired',
   paidAt: null,
-  amountCents: 18000,
+  amountCents: 5000,
+  jobBalanceCents: 18000,
 });
 
 const renderExpiredCharge = (jobFields: Partial<Job>) =>

@@ -38,14 +38,18 @@ const getRenewalRefusal = (job: Job | undefined) => {
   return job?.paymentState === 'paid' ? 'job_already_paid' : null;
 };
 
-/** Announces that a renewal is for the job's balance, where that differs from `payment`. */
+/** Announces that a renewal is for the job's balance, where that has changed since `payment`. */
 const BalanceNotice = ({ payment, job }: { payment: Payment; job: Job }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { replaceScreen } = useScreenExit();
   const balanceCents = getBalanceCents(job);
+  const hasAmountChanged =
+    balanceCents > 0 &&
+    balanceCents !== payment.jobBalanceCents &&
+    balanceCents !== payment.amountCents;
 
-  return balanceCents > 0 && balanceCents !== payment.amountCents ? (
+  return hasAmountChanged ? (
     <Banner
       icon="cash-clock"
       message={t('payments.closed.balance', {
