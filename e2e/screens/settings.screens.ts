@@ -88,7 +88,10 @@ test('learned drive times', async ({ owner, phone, page }) => {
   await phone.launch(owner);
   await phone.openTab('Settings');
   await expect(phone.getText('15%')).toBeVisible();
-  await captureScreen(page, 'settings-drive-times', { height: 1100 });
+  await phone
+    .getText('Drive times')
+    .evaluate(element => element.scrollIntoView({ block: 'start' }));
+  await captureScreen(page, 'settings-drive-times');
 });
 
 test('notifications', async ({ owner, phone, page }) => {
