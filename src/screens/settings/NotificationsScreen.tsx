@@ -115,24 +115,35 @@ const LocationRow = () => {
   );
 };
 
-export const NotificationsScreen = () => {
+const BookingsRow = () => {
   const { t } = useTranslation();
   const { capabilities } = useBusiness();
   const { session } = useSession();
-  const messageChannel = session?.destination.includes('@') ? 'email' : 'sms';
+  const { permissions } = useAlertPermissions();
+  const isPushBlocked = permissions && permissions.notifications !== 'granted';
+  const pushKey = isPushBlocked ? 'pushBlocked' : 'push';
+  const messageKey = session?.destination.includes('@') ? 'email' : 'sms';
+
+  return (
+    <ListRow
+      icon="calendar-check-outline"
+      title={t('settings.notifications.bookings.title')}
+      subtitle={t(
+        `settings.notifications.bookings.${capabilities.push ? pushKey : messageKey}`,
+      )}
+    />
+  );
+};
+
+export const NotificationsScreen = () => {
+  const { t } = useTranslation();
 
   return (
     <Screen header={<ScreenHeader title={t('settings.notifications.title')} />}>
       <LeaveAlertStatus />
       <ListCard>
         <LocationRow />
-        <ListRow
-          icon="calendar-check-outline"
-          title={t('settings.notifications.bookings.title')}
-          subtitle={t(
-            `settings.notifications.bookings.${capabilities.push ? 'push' : messageChannel}`,
-          )}
-        />
+        <BookingsRow />
       </ListCard>
     </Screen>
   );
