@@ -112,10 +112,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   topLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // A wrapped countdown goes above the overline, which labels the figure below it.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   countdown: {
     paddingVertical: 3,

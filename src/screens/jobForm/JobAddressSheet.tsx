@@ -43,7 +43,7 @@ export const JobAddressSheet = ({
               control={form.control}
               name="accessNotes"
               label={t('jobForm.address.access')}
-              placeholder={t('jobForm.address.accessPlaceholder')}
+              hint={t('jobForm.address.accessHint')}
               maxLength={MAX_SHORT_TEXT_LENGTH}
               returnKeyType="done"
             />

@@ -31,7 +31,7 @@
   {% endif %}
 
   <div class="card rows">
-    {{ row('calendar-blank-outline', formatter.format_day(job.start), time_range ~ ' · ' ~ formatter.format_zone_name()) }}
+    {{ row('calendar-blank-outline', formatter.format_day(job.start), time_range ~ ' ' ~ formatter.format_zone_name()) }}
     {{ row('toolbox-outline', service, price_key and t(price_key, total=formatter.format_price(job.total_cents))) }}
     {{ row('map-marker-outline', [job.address.text, job.address.unit] | select | join(', '), job.address.locality) }}
   </div>
