@@ -45,6 +45,7 @@ test('availability', async ({ owner, phone, page }) => {
   await captureScreen(page, 'days-off-add');
   await phone.press('Save');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await phone.getText('Saved', { exact: true }).waitFor({ state: 'hidden' });
   await captureScreen(page, 'days-off');
   await phone.press('Remove Wed');
   await captureScreen(page, 'days-off-remove');

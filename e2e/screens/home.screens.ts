@@ -67,6 +67,9 @@ test('unsent and refused edits', async ({ owner, phone, page }) => {
   await phone.getText('$200.00').waitFor();
   await phone.setOffline(true);
   await phone.press('On my way');
+  const toast = phone.getText("You're on the way");
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
   await captureScreen(page, 'home-offline', { height: 1000 });
 
   await owner.api.delete(`/jobs/${priya.job.id}`);

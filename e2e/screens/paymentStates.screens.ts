@@ -162,16 +162,16 @@ test('payments older than the cache', async ({ owner, phone, page }) => {
   await captureScreen(page, 'earnings-period-empty', { height: 1000 });
   await phone.openTab('Year');
   await phone.press('Previous year');
-  await page
-    .getByRole('button', { name: 'Show more' })
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'earnings-show-more');
+  await captureScreen(page, 'earnings-show-more', {
+    scrollTarget: page.getByRole('button', { name: /Show more|Ver más/ }),
+  });
   await page.route(`${API_URL}/payments?*cursor*`, route =>
     route.fulfill({ status: 503 }),
   );
   await phone.press('Show more');
-  await phone.getText("More payments didn't load").scrollIntoViewIfNeeded();
-  await captureScreen(page, 'earnings-show-more-error');
+  await captureScreen(page, 'earnings-show-more-error', {
+    scrollTarget: phone.getText(/More payments didn't load|cargar más pagos/),
+  });
 
   await page.route(`${API_URL}/payments/*`, () => {});
   await phone.press(/Priya Nair/);

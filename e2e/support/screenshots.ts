@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { applyFontScaleLimits, setLongNames } from './textVariants';
 
@@ -95,12 +95,15 @@ const saveStableScreenshot = async (page: Page, path: string) => {
 
 /**
  * Saves the current screen as `screenshots/NAME.VARIANT.png` for each selected variant.
- * A `height` shows more of a long screen.
+ * A `height` shows more of a long screen, and a `scrollTarget` is centered in each variant.
  */
 export const captureScreen = async (
   page: Page,
   name: string,
-  options: { height?: number } = {},
+  {
+    scrollTarget,
+    ...options
+  }: { height?: number; scrollTarget?: Locator } = {},
 ) => {
   // Forces a resize for the first variant too.
   await page.setViewportSize({
@@ -118,6 +121,9 @@ export const captureScreen = async (
       ...options,
       ...VARIANTS[variant],
     });
+    await scrollTarget?.evaluate(element =>
+      element.scrollIntoView({ block: 'center' }),
+    );
     await saveStableScreenshot(
       page,
       `${OUTPUT_DIRECTORY}/${name}.${variant}.png`,
