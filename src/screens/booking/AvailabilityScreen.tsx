@@ -78,7 +78,7 @@ export const AvailabilityScreen = ({
       }
       onRefresh={refresh}
     >
-      {!isOnline && <NeedsConnectionBanner />}
+      {!isOnline && !editor.errorMessage && <NeedsConnectionBanner />}
       <ListCard>
         {listWeekdays(firstWeekday).map(weekday => {
           const dayHours = getDayHours(weekly, weekday);
