@@ -18,6 +18,7 @@ import {
   IconButton,
   QrCode,
 } from '../../components';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useBusiness } from '../../hooks/useRecords';
@@ -35,14 +36,20 @@ const CLIENT_FONT_SCALE_LIMIT = 1.2;
 
 const WaitingStatus = ({ payment }: { payment: Payment }) => {
   const { state, icon, label } = useWaitingStatus(payment);
+  const isNarrow = useIsNarrow();
 
   if (state === 'declined') {
     return <Banner tone="error" icon={icon} message={label} />;
   }
   return (
     <View accessible role="status" aria-live="polite" style={styles.status}>
-      <Icon name={icon} size={18} color="onGradientSecondary" />
-      <AppText color="onGradientSecondary" style={styles.statusText}>
+      {/* Beside a label that wraps, the icon would sit at the screen's edge. */}
+      {!isNarrow && <Icon name={icon} size={18} color="onGradientSecondary" />}
+      <AppText
+        color="onGradientSecondary"
+        align="center"
+        style={styles.statusText}
+      >
         {label}
       </AppText>
     </View>
@@ -60,6 +67,7 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
   const { goBack } = useNavigation();
   const business = useBusiness();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const heightRatio =
@@ -132,7 +140,7 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
       {isOnline && (
         <Button
           variant="onGradientSecondary"
-          icon="message-text-outline"
+          icon={isNarrow ? undefined : 'message-text-outline'}
           label={t('payments.textInstead')}
           isLoading={isTexting}
           onPress={sendLink}
