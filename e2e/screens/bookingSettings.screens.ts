@@ -80,6 +80,8 @@ test('booking link', async ({ owner, phone, page }) => {
   await page.unrouteAll();
   await page.getByRole('switch').click();
   await phone.press('Link name');
+  // A click waits for the sheet to stop. Filling earlier makes the browser scroll the sheet's frame.
+  await page.getByRole('textbox', { name: 'Link name' }).click();
   await phone.fill('Link name', 'admin');
   await phone.press('Save');
   await phone.getText('reserved').waitFor();

@@ -32,6 +32,9 @@ test('a large charge with long names', async ({ owner, phone, page }) => {
   await captureScreen(page, 'charge-long-names');
   const payment = await showQrCode(phone, owner);
   await captureScreen(page, 'charge-qr-long-names');
+  await phone.press('Text the link instead');
+  await phone.getText('Link sent').waitFor();
+  await captureScreen(page, 'charge-link');
   await confirmPayment(owner, payment);
   await phone.press(/^Done$/);
   await phone.restart();

@@ -43,7 +43,7 @@ test('charge to paid', async ({ owner, phone, page }) => {
   await captureScreen(page, 'charge-qr-declined');
   await phone.press('Text the link instead');
   await expect(phone.getText('Link sent')).toBeVisible();
-  await captureScreen(page, 'charge-link');
+  await captureScreen(page, 'charge-link-declined');
 
   await confirmPayment(owner, payment);
   await expect(phone.getText('Receipt sent by text')).toBeVisible();
