@@ -1,6 +1,7 @@
 import {
   ActivityIndicator,
   StyleSheet,
+  useWindowDimensions,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -12,7 +13,7 @@ import {
   useThemeTokens,
   type ColorName,
 } from '../theme';
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -54,6 +55,8 @@ export const Button = ({
   style,
 }: ButtonProps) => {
   const { colors } = useThemeTokens();
+  // Large text wraps, which would leave the icon alone at the button's edge.
+  const isIconHidden = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
   const variantColors = VARIANT_COLORS[variant];
   const isFilled = variantColors.background !== 'transparent';
   const background =
@@ -76,7 +79,9 @@ export const Button = ({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       )}
-      {!isLoading && icon && <Icon name={icon} color={foreground} />}
+      {!isLoading && !isIconHidden && icon && (
+        <Icon name={icon} color={foreground} />
+      )}
       <AppText
         variant={size === 'compact' ? 'label' : 'bodyStrong'}
         color={foreground}

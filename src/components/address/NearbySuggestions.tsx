@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Coordinates } from '../../services/deviceServices';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
@@ -64,7 +63,6 @@ const SuggestionsAtPosition = ({
 export const NearbySuggestions = ({ onSelect }: NearbySuggestionsProps) => {
   const { t } = useTranslation();
   const { location, externalApps } = useDeviceServices();
-  const isNarrow = useIsNarrow();
   const [state, setState] = useState<LocationState>({ status: 'idle' });
 
   const locatePhone = async () => {
@@ -90,7 +88,7 @@ export const NearbySuggestions = ({ onSelect }: NearbySuggestionsProps) => {
       <Button
         variant="secondary"
         size="compact"
-        icon={isNarrow ? undefined : 'crosshairs-gps'}
+        icon="crosshairs-gps"
         label={t('address.useCurrentLocation')}
         isLoading={state.status === 'locating'}
         onPress={locatePhone}

@@ -67,7 +67,6 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
   const { goBack } = useNavigation();
   const business = useBusiness();
   const isOnline = useIsOnline();
-  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const heightRatio =
@@ -140,7 +139,7 @@ export const QrView = ({ payment, onLinkSent, onCancel }: QrViewProps) => {
       {isOnline && (
         <Button
           variant="onGradientSecondary"
-          icon={isNarrow ? undefined : 'message-text-outline'}
+          icon="message-text-outline"
           label={t('payments.textInstead')}
           isLoading={isTexting}
           onPress={sendLink}
