@@ -19,6 +19,15 @@ def test_sync_returns_only_rows_changed_since_the_cursor(owner):
     assert sync_after(owner, previous)["clients"] == [client]
 
 
+def test_rows_are_ordered_by_revision_then_id(owner):
+    first_job = owner.create_job(repeat={"everyWeeks": 1, "jobCount": 8})
+    owner.update_job(first_job, notes="Changed last")
+
+    *other_ids, last_id = [job["id"] for job in owner.get("/sync").json()["jobs"]]
+
+    assert (other_ids, last_id) == (sorted(other_ids), first_job["id"])
+
+
 def test_deleted_row_is_reported_by_id(owner):
     job = owner.create_job()
     previous = owner.get("/sync").json()

@@ -12,8 +12,8 @@ router = create_router("services")
 
 @router.get("/services")
 def list_services(business: CurrentBusiness, session: DatabaseSession) -> ItemList[ServiceResponse]:
-    rows = session.scalars(select_owned(Service, business).order_by(Service.created_at))
-    return ItemList(items=[ServiceResponse.model_validate(row) for row in rows])
+    query = select_owned(Service, business).order_by(Service.created_at, Service.name)
+    return ItemList(items=[ServiceResponse.model_validate(row) for row in session.scalars(query)])
 
 
 @router.post("/services", status_code=201)

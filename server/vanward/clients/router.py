@@ -22,7 +22,7 @@ router = create_router("clients")
 
 @router.get("/clients")
 def list_clients(business: CurrentBusiness, session: DatabaseSession) -> ItemList[ClientResponse]:
-    rows = session.scalars(select_owned(Client, business).order_by(Client.name))
+    rows = session.scalars(select_owned(Client, business).order_by(Client.name, Client.id))
     return ItemList(items=[ClientResponse.model_validate(row) for row in rows])
 
 

@@ -51,7 +51,7 @@ def read_changes(
 
     def select_rows(model: type[RowT], full_sync_filter: ColumnElement[bool]) -> Select[RowT]:
         row_filter = full_sync_filter if is_full else model.revision > since
-        return select_owned(model, business).where(row_filter)
+        return select_owned(model, business).where(row_filter).order_by(model.revision, model.id)
 
     def read_rows(model: type[RowT], full_sync_filter: ColumnElement[bool]) -> list[RowT]:
         return [] if is_current else list(session.scalars(select_rows(model, full_sync_filter)))
