@@ -15,8 +15,8 @@ import { useGetJobContact } from './useJobContact';
 /** Longer than a double tap, which Android limits to 300 ms. */
 const COOLDOWN_MS = 600;
 
-/** The status changes of a working day, each with its toast. */
-export const useJobProgress = () => {
+/** The status changes of a working day, each with its toast. `onRefused` gets a refusal's message. */
+export const useJobProgress = (onRefused?: (message: string) => void) => {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { clock, location } = useDeviceServices();
@@ -31,6 +31,9 @@ export const useJobProgress = () => {
     // A restored job may overlap another by now. Both are then flagged.
     const result = await updateJob(job.id, { ...patch, allowConflict: true });
     setError(result.status === 'refused' ? result.error : null);
+    if (result.status === 'refused') {
+      onRefused?.(getErrorMessage(result.error));
+    }
     return result.status;
   };
 

@@ -10,9 +10,8 @@ import {
   ScreenHeader,
   showToast,
 } from '../../components';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useJobActions } from '../../hooks/useJobActions';
+import { useJobProgress } from '../../hooks/useJobProgress';
 import { useJob, useJobsOnDate } from '../../hooks/useJobs';
 import { useNow, useToday } from '../../hooks/useNow';
 import type { Job, Payment } from '../../services/api/models';
@@ -29,36 +28,24 @@ import { useSharePayment } from './usePaymentLink';
 const CloseButton = ({ job }: { job: Job | undefined }) => {
   const { t } = useTranslation();
   const { goBack } = useNavigation();
-  const { updateJob } = useJobActions();
-  const getErrorMessage = useErrorMessage();
+  const { completeJob } = useJobProgress(message =>
+    showToast(message, { tone: 'error' }),
+  );
 
   if (job?.status !== 'in_progress' || job.paymentState !== 'paid') {
     return <Button label={t('common.done')} onPress={goBack} />;
   }
 
-  const saveStatus = async (status: Job['status']): Promise<boolean> => {
-    const result = await updateJob(job.id, { status });
-    if (result.status === 'refused') {
-      showToast(getErrorMessage(result.error), { tone: 'error' });
-    }
-    return result.status !== 'refused';
-  };
-
-  const completeJob = async () => {
+  const completeAndClose = () => {
     goBack();
-    if (await saveStatus('completed')) {
-      const undo = () => saveStatus('in_progress');
-      showToast(t('day.toast.completed'), {
-        action: { label: t('common.undo'), onPress: undo },
-      });
-    }
+    completeJob(job);
   };
 
   return (
     <Button
       icon="check"
       label={t('payments.paid.completeJob')}
-      onPress={completeJob}
+      onPress={completeAndClose}
     />
   );
 };
