@@ -4,7 +4,7 @@ import { BackHandler, Platform, Text } from 'react-native';
 import { renderWithStore } from '../../test/render';
 import { Sheet } from './Sheet';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+beforeAll(() => jest.useFakeTimers());
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -5,7 +5,7 @@ import { renderWithStore } from '../../test/render';
 import { Sheet } from './Sheet';
 import { SheetHost } from './SheetHost';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+beforeAll(() => jest.useFakeTimers());
 
 const buildScreen = (isSheetOpen: boolean) => (
   <SheetHost>

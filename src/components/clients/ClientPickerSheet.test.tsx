@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderWithStore } from '../../../test/render';
 import { ClientPickerSheet } from './ClientPickerSheet';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+beforeAll(() => jest.useFakeTimers());
 
 const picker = (
   <ClientPickerSheet isOpen onClose={jest.fn()} onSelect={jest.fn()} />

@@ -5,7 +5,7 @@ import { syncFailed } from '../../store/connectionSlice';
 import { updateJob } from '../../store/jobThunks';
 import { BusinessUnavailableScreen } from './BusinessUnavailableScreen';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+beforeAll(() => jest.useFakeTimers());
 
 const renderFailedSync = async () => {
   const { store } = await renderWithStore(<BusinessUnavailableScreen />);
@@ -13,15 +13,16 @@ const renderFailedSync = async () => {
   return store;
 };
 
-/** Presses the sheet's button while the sheet is open, and otherwise the screen's. */
-const pressSignOut = () =>
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+const openSignOutSheet = async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await screen.findByText('Sign out?');
+};
 
 test('a user whose first sync fails can sign out', async () => {
   const store = await renderFailedSync();
+  await openSignOutSheet();
 
-  pressSignOut();
-  pressSignOut();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
 
   await waitFor(() => expect(store.getState().session.account).toBeNull());
 });
@@ -30,7 +31,7 @@ test('signing out warns of an edit that outlived the cache', async () => {
   const store = await renderFailedSync();
   await act(() => store.dispatch(updateJob('job-1', { notes: 'Bring wax' })));
 
-  pressSignOut();
+  await openSignOutSheet();
 
   expect(
     screen.getByRole('button', { name: 'Sign out anyway' }),
